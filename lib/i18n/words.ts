@@ -1,0 +1,40 @@
+import { I18n } from 'i18n-js';
+import { LIMITS } from '@/constants/limits';
+import type { Catalogue, Language, TextKey } from './catalogue';
+import { formatNumber } from './format';
+import en from './locales/en.json';
+import es from './locales/es.json';
+
+export interface Words {
+  language: Language;
+  /**
+   * `count` picks the plural and is shown by `%{n}`. Users' own text is never passed as a value,
+   * since it could hold a placeholder: it is set beside the translated text instead.
+   */
+  t(key: TextKey, values?: { count?: number } & Record<string, string | number>): string;
+  /** For messages that quote a limit by its name in `LIMITS`. */
+  withLimits(key: TextKey): string;
+  /** `1,5` in Spanish, `1.5` in English. */
+  quantity(value: number): string;
+}
+
+const CATALOGUES: Record<Language, Catalogue> = { es, en };
+const i18n = new I18n(CATALOGUES);
+
+export const WORDS: Record<Language, Words> = { es: wordsIn('es'), en: wordsIn('en') };
+
+function wordsIn(language: Language): Words {
+  const quantity: Words['quantity'] = language === 'es' ? formatNumber : String;
+
+  const t: Words['t'] = (key, values) => {
+    const n = values?.count === undefined ? undefined : quantity(values.count);
+    return i18n.t(key, { ...values, n, locale: language });
+  };
+
+  const withLimits: Words['withLimits'] = (key) => {
+    const limits = Object.entries(LIMITS).map(([name, limit]) => [name, formatNumber(limit)]);
+    return t(key, Object.fromEntries(limits));
+  };
+
+  return { language, t, withLimits, quantity };
+}
