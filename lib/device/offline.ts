@@ -1,0 +1,2 @@
+/** A phone app is whole from the day it is installed. */
+export function keepAvailableOffline(): void {}
