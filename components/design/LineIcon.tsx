@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@/constants/palette';
+import { usePalette } from '@/hooks/use-appearance';
+import { ICONS, type IconName } from './icons';
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Always decoration: the control around it carries the name. */
+export function LineIcon({ name, tone = 'text', size = 22 }: Props): ReactNode {
+  const Drawing = ICONS[name];
+  const color = usePalette()[tone];
+  return (
+    <View aria-hidden>
+      <Drawing size={size} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { use } from 'react';
+import { ConfirmContext, type Confirm } from '@/contexts/ConfirmContext';
+
+export function useConfirm(): Confirm {
+  return use(ConfirmContext);
+}

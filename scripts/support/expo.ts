@@ -1,0 +1,14 @@
+import { execFileSync } from 'node:child_process';
+
+/** Tree shaking is still marked unstable, so only the web build uses it: the tests run that output. */
+export const TREE_SHAKING = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+};
+
+export function expo(args: string[], settings: Record<string, string> = {}): void {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    stdio: 'inherit',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
+  });
+}
