@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { AppText } from '@/components/design/AppText';
+import { RoundButton } from '@/components/design/RoundButton';
+import { Stack } from '@/components/design/Stack';
+import { Columns } from '@/components/ui/common/Columns';
+import { FactList } from '@/components/ui/common/FactList';
+import { MenuRow } from '@/components/ui/common/MenuRow';
+import { Page } from '@/components/ui/common/Page';
+import { Section } from '@/components/ui/common/Section';
+import { useExports } from '@/hooks/use-exports';
+import { useWords } from '@/hooks/use-words';
+import { basisOf } from '@/lib/i18n/trip-words';
+import type { Quote } from '@/lib/trips/trip';
+import { Breakdown } from './Breakdown';
+import { EstimateHeader } from './EstimateHeader';
+import { RangeRows } from './RangeRows';
+import { StaySummary } from './StaySummary';
+
+interface Props {
+  title: string;
+  quote: Quote;
+  /** Notices and fields, right under the header. */
+  children: ReactNode;
+  /** Menu rows of this screen's own, after the one for the PDF. */
+  moreActions: ReactNode;
+  footer: ReactNode;
+}
+
+/** The body that Result and Trip detail share. */
+export function EstimatePage({ title, quote, children, moreActions, footer }: Props): ReactNode {
+  const { shareEstimate, printEstimate } = useExports();
+  const words = useWords();
+  const { t } = words;
+
+  const share = (
+    <RoundButton
+      icon="share"
+      label={t('estimate.share')}
+      onPress={() => shareEstimate(quote)}
+      testID="share"
+    />
+  );
+
+  return (
+    <Page title={title} isWide actions={share} footer={footer}>
+      <Columns>
+        <Stack gap="xl">
+          <Stack>
+            <EstimateHeader quote={quote} />
+            <StaySummary quote={quote} />
+            {children}
+          </Stack>
+          <RangeRows quote={quote} />
+        </Stack>
+        <Stack gap="xl">
+          <Breakdown quote={quote} />
+          <Section title={t('estimate.basis')}>
+            <FactList facts={basisOf(quote, words)} />
+          </Section>
+          <Stack>
+            <MenuRow
+              icon="print"
+              title={t('estimate.document')}
+              text={t('estimate.documentHint')}
+              onPress={() => printEstimate(quote)}
+              testID="print"
+            />
+            {moreActions}
+          </Stack>
+          <AppText variant="caption" tone="secondary">
+            {t('disclaimer.footnote')}
+          </AppText>
+        </Stack>
+      </Columns>
+    </Page>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useFormField } from '@/hooks/use-form-field';
+import { tidyDate } from '@/lib/input/typed-moment';
+import { Field } from '../Field';
+import { DateBox } from './DateBox';
+import type { DateFieldProps } from './picker-props';
+
+export function DateField({ name, ...box }: DateFieldProps): ReactNode {
+  const field = useFormField(name);
+  return (
+    <Field label={box.label} error={field.error}>
+      <DateBox
+        {...box}
+        field={field}
+        onTidy={() => field.onChange(tidyDate(field.value))}
+        onPick={field.onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { NumberField } from '@/components/ui/forms/NumberField';
+import { useProblemText } from '@/hooks/use-form-field';
+import { useWords } from '@/hooks/use-words';
+import { commonText, type RateTableForm } from '@/lib/input/rate-table-form';
+import type { ProvinceCode } from '@/lib/rates/provinces';
+
+export interface RateGroup {
+  id: string;
+  label: string;
+  codes: readonly ProvinceCode[];
+}
+
+/** One field that stands for the amounts of a province, a region or the whole country. */
+export function GroupRateField({ id, label, codes }: RateGroup): ReactNode {
+  'use no memo'; // The form changes its errors in place.
+  const { control, getValues, setValue } = useFormContext<RateTableForm>();
+  const { errors, isSubmitted } = useFormState({ control });
+  const text = commonText(useWatch({ control, name: 'rates' }), codes);
+  const problem = codes.map((code) => errors.rates?.[code]?.message).find(Boolean);
+  const error = useProblemText(problem, isSubmitted);
+  const { t } = useWords();
+
+  function onChange(typed: string): void {
+    const group = Object.fromEntries(codes.map((code) => [code, typed]));
+    setValue('rates', { ...getValues('rates'), ...group }, { shouldDirty: true });
+  }
+
+  return (
+    <NumberField
+      kind="pesos"
+      label={label}
+      field={{ value: text ?? '', error, onChange }}
+      placeholder={t(text === undefined ? 'rateTable.mixed' : 'rateTable.blank')}
+      testID={`rate-${id}`}
+    />
+  );
+}
