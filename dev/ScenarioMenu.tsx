@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/design/AppText';
+import { Gutter } from '@/components/ui/common/Gutter';
+import { MenuRow } from '@/components/ui/common/MenuRow';
+import { PALETTES } from '@/constants/palette';
+import { SPACE } from '@/constants/spacing';
+import { useAppFonts } from '@/hooks/use-app-fonts';
+import { SCENARIOS, type Scenario } from './scenarios';
+
+export function ScenarioMenu({ onChoose }: { onChoose(scenario: Scenario): void }): ReactNode {
+  if (!useAppFonts()) return null;
+  return (
+    <ScrollView style={styles.page}>
+      <Gutter style={styles.menu}>
+        <AppText variant="pageTitle" heading={1}>
+          Legua scenarios
+        </AppText>
+        {SCENARIOS.map((scenario) => (
+          <MenuRow
+            key={scenario.name}
+            title={scenario.name}
+            text={scenario.hint}
+            onPress={() => onChoose(scenario)}
+          />
+        ))}
+      </Gutter>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: PALETTES.light.page },
+  menu: { gap: SPACE.md, paddingVertical: 2 * SPACE.xxl },
+});
