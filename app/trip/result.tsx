@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/design/ActionButton';
 import { Split } from '@/components/design/Split';
+import { Stack } from '@/components/design/Stack';
 import { MenuRow } from '@/components/ui/common/MenuRow';
 import { EstimatePage } from '@/components/ui/estimate/EstimatePage';
 import { NoEstimate } from '@/components/ui/estimate/NoEstimate';
@@ -77,17 +78,19 @@ export function ResultScreen(): ReactNode {
         </Split>
       }
     >
-      <StaleRatesLine quote={quote} />
-      <SubmitContext value={save}>
-        <LabelField
-          field={{
-            value: label,
-            error: labelError,
-            onChange: (text) => fillDraft({ label: text }),
-          }}
-        />
-      </SubmitContext>
-      {!beingSaved && <OverlapNotice plan={quote} />}
+      <Stack>
+        <StaleRatesLine quote={quote} />
+        <SubmitContext value={save}>
+          <LabelField
+            field={{
+              value: label,
+              error: labelError,
+              onChange: (text) => fillDraft({ label: text }),
+            }}
+          />
+        </SubmitContext>
+        {!beingSaved && <OverlapNotice plan={quote} />}
+      </Stack>
     </EstimatePage>
   );
 }

@@ -11,7 +11,7 @@ interface Props {
 export function Statistic({ name, value, testID }: Props): ReactNode {
   return (
     <Stack gap="none" accessible>
-      <AppText variant={value.length > 10 ? 'strong' : 'cardTitle'} align="center" testID={testID}>
+      <AppText variant="strong" align="center" testID={testID}>
         {value}
       </AppText>
       <AppText variant="caption" tone="secondary" align="center">

@@ -7,6 +7,7 @@ import { FactList } from '@/components/ui/common/FactList';
 import { MenuRow } from '@/components/ui/common/MenuRow';
 import { Page } from '@/components/ui/common/Page';
 import { Section } from '@/components/ui/common/Section';
+import { useAppearance } from '@/hooks/use-appearance';
 import { useExports } from '@/hooks/use-exports';
 import { useWords } from '@/hooks/use-words';
 import { basisOf } from '@/lib/i18n/trip-words';
@@ -19,7 +20,7 @@ import { StaySummary } from './StaySummary';
 interface Props {
   title: string;
   quote: Quote;
-  /** Notices and fields, right under the header. */
+  /** Notices and fields: under the header, or at a desk beside it. */
   children: ReactNode;
   /** Menu rows of this screen's own, after the one for the PDF. */
   moreActions: ReactNode;
@@ -29,6 +30,7 @@ interface Props {
 /** The body that Result and Trip detail share. */
 export function EstimatePage({ title, quote, children, moreActions, footer }: Props): ReactNode {
   const { shareEstimate, printEstimate } = useExports();
+  const { isDesk } = useAppearance();
   const words = useWords();
   const { t } = words;
 
@@ -48,11 +50,12 @@ export function EstimatePage({ title, quote, children, moreActions, footer }: Pr
           <Stack>
             <EstimateHeader quote={quote} />
             <StaySummary quote={quote} />
-            {children}
+            {!isDesk && children}
           </Stack>
           <RangeRows quote={quote} />
         </Stack>
         <Stack gap="xl">
+          {isDesk && children}
           <Breakdown quote={quote} />
           <Section title={t('estimate.basis')}>
             <FactList facts={basisOf(quote, words)} />

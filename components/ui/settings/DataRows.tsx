@@ -47,9 +47,10 @@ export function RecoveryRows(): ReactNode {
 
   // `settings` is new after every read and write, any of which may have made or removed a copy.
   const settings = useAppState((state) => state.settings);
+  const tripsCondition = useAppState((state) => state.tripsCondition);
   useEffect(() => {
     damagedKeys().then(setKeys, () => undefined);
-  }, [damagedKeys, settings]);
+  }, [damagedKeys, settings, tripsCondition]);
 
   return keys.map((key) => {
     const instant = copiedAt(key);

@@ -123,7 +123,12 @@ const styles = StyleSheet.create({
     borderWidth: 0,
     backgroundColor: 'transparent',
   },
-  searchArea: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, borderBottomWidth: 0 },
+  searchArea: {
+    padding: SPACE.lg,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+    borderBottomWidth: 0,
+  },
   search: {
     ...TYPE.body.style,
     lineHeight: undefined,

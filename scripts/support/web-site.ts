@@ -1,0 +1,59 @@
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+import { PAGE_PATHS, TAB_PATHS } from '@/app/routes';
+import { expo, TREE_SHAKING } from './expo';
+
+export const SITE = 'dist';
+
+export async function buildSite(): Promise<void> {
+  expo(['export', '--platform', 'web', '--output-dir', SITE], TREE_SHAKING);
+  writePages();
+  await writeServiceWorker();
+}
+
+export function scriptSizes(): [name: string, bytes: number][] {
+  const folder = path.join(SITE, '_expo/static/js/web');
+  return readdirSync(folder).map((file) => [
+    file.replace(/-\w+\.js$/, ''),
+    statSync(path.join(folder, file)).size,
+  ]);
+}
+
+/** One copy of the page at each screen's path, so that a reload works on a host with no rewrites. */
+function writePages(): void {
+  const preloads = readdirSync(SITE, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.ttf'))
+    .map(
+      (file) =>
+        `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(path.sep, '/')}">`,
+    );
+  const page = readFileSync(path.join(SITE, 'index.html'), 'utf8').replace(
+    '</head>',
+    `${preloads.join('')}</head>`,
+  );
+
+  for (const folder of Object.values({ ...TAB_PATHS, ...PAGE_PATHS })) {
+    mkdirSync(path.join(SITE, folder), { recursive: true });
+    writeFileSync(path.join(SITE, folder, 'index.html'), page);
+  }
+}
+
+async function writeServiceWorker(): Promise<void> {
+  const { count, warnings } = await generateSW({
+    swDest: path.join(SITE, 'sw.js'),
+    globDirectory: SITE,
+    globPatterns: ['index.html', '**/*.{js,css,ttf,png,ico,webmanifest}'],
+    // The default would skip assets under a folder named node_modules.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    navigateFallback: '/index.html',
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  if (warnings.length) throw new Error(warnings.join('\n'));
+  console.log(`The service worker keeps ${count} files for offline use.`);
+}
