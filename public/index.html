@@ -15,7 +15,25 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Inter-Regular.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Inter-SemiBold.woff2" />
+    <link rel="preload" as="font" crossorigin href="/fonts/Inter-Bold.woff2" />
     <style>
+      @font-face {
+        font-family: Inter-Regular;
+        src: url('/fonts/Inter-Regular.woff2');
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Inter-SemiBold;
+        src: url('/fonts/Inter-SemiBold.woff2');
+        font-display: swap;
+      }
+      @font-face {
+        font-family: Inter-Bold;
+        src: url('/fonts/Inter-Bold.woff2');
+        font-display: swap;
+      }
       html,
       body,
       #root {

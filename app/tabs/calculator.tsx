@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/design/ActionButton';
@@ -18,10 +18,14 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { useFeedback } from '@/hooks/use-feedback';
 import { useTripForm } from '@/hooks/use-trip-form';
 import { useWords } from '@/hooks/use-words';
-import type { Plan } from '@/lib/trips/trip';
+import { planFromForm } from '@/lib/input/plan-from-form';
 
+/** The form starts afresh whenever the draft is replaced, though not before it is looked at again. */
 export function CalculatorScreen(): ReactNode {
-  return <Calculator key={useAppState((state) => state.draftRevision)} />;
+  const revision = useAppState((state) => state.draftRevision);
+  const [shown, setShown] = useState<number>();
+  if (useIsFocused() && shown !== revision) setShown(revision);
+  return shown === revision ? <Calculator key={revision} /> : null;
 }
 
 function Calculator(): ReactNode {
@@ -34,13 +38,16 @@ function Calculator(): ReactNode {
   const navigation = useNavigation();
   const { t } = useWords();
 
-  function showResult({ distance }: Plan): void {
-    if (!hasRates) return;
+  function calculate(): void {
+    const plan = planFromForm.safeParse(form.getValues()).data;
+    // Enter can be pressed too soon. Submitting then shows what the fields lack.
+    if (!plan || !hasRates) return void form.handleSubmit(() => undefined)();
+
     Keyboard.dismiss();
     navigation.navigate('Result');
+    const { distance } = plan;
     if (distance) void attempt('settings', () => rememberKmRate(distance.rateArs));
   }
-  const calculate = (): Promise<void> => form.handleSubmit(showResult)();
 
   const outcome = (
     <Stack gap={isDesk ? 'md' : 'sm'}>

@@ -20,7 +20,7 @@ export function TabNavigator(): ReactNode {
       tabBar={({ state }) => !isDesk && <NavigationBar current={state.routeNames[state.index]} />}
     >
       <Tabs.Screen name="Calculator" component={CalculatorScreen} />
-      <Tabs.Screen name="Trips" getComponent={() => TripsScreen} />
+      <Tabs.Screen name="Trips" component={TripsScreen} options={{ lazy: false }} />
       <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tabs.Navigator>
   );

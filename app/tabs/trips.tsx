@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useDeferredValue, type ReactNode } from 'react';
 import { RoundButton } from '@/components/design/RoundButton';
 import { Gutter } from '@/components/ui/common/Gutter';
 import { PageFrame } from '@/components/ui/common/PageFrame';
@@ -13,7 +13,13 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { useShownTrips } from '@/hooks/use-shown-trips';
 import { useWords } from '@/hooks/use-words';
 
+/** Is drawn in the background once the trips have loaded, so that it is ready before it is asked for. */
 export function TripsScreen(): ReactNode {
+  const isLoaded = useDeferredValue(useAppState((state) => state.tripsCondition !== 'loading'));
+  return useIsFocused() || isLoaded ? <SavedTrips /> : null;
+}
+
+function SavedTrips(): ReactNode {
   const trips = useShownTrips();
   const hasSaved = useAppState((state) => state.trips.length > 0);
   const { hasLargeText } = useAppearance();

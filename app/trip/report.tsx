@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/design/AppText';
+import { Deferred } from '@/components/design/Deferred';
 import { Stack } from '@/components/design/Stack';
 import { Columns } from '@/components/ui/common/Columns';
 import { Page } from '@/components/ui/common/Page';
@@ -12,7 +13,7 @@ import { useGoToTab } from '@/hooks/use-go-to-tab';
 import { useShownTrips } from '@/hooks/use-shown-trips';
 import { useWords } from '@/hooks/use-words';
 import type { TripFilter } from '@/lib/trips/filter';
-import { summarise } from '@/lib/trips/report';
+import { summarise, type Grouping } from '@/lib/trips/report';
 
 export function ReportScreen(): ReactNode {
   const trips = useShownTrips();
@@ -24,6 +25,12 @@ export function ReportScreen(): ReactNode {
     refineFilter(filter);
     goToTab('Trips');
   }
+
+  const ranking = (grouping: Grouping): ReactNode => (
+    <Deferred>
+      <Ranking trips={trips} grouping={grouping} onChoose={showTrips} />
+    </Deferred>
+  );
 
   if (trips.length === 0) {
     return (
@@ -41,11 +48,11 @@ export function ReportScreen(): ReactNode {
       <Columns>
         <Stack gap="xl">
           <SummaryCard summary={summarise(trips)} />
-          <Ranking trips={trips} grouping="month" onChoose={showTrips} />
+          {ranking('month')}
         </Stack>
         <Stack gap="xl">
-          <Ranking trips={trips} grouping="label" onChoose={showTrips} />
-          <Ranking trips={trips} grouping="province" onChoose={showTrips} />
+          {ranking('label')}
+          {ranking('province')}
         </Stack>
       </Columns>
       <AppText variant="caption" tone="secondary">

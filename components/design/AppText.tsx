@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { TYPE, type TypeVariant } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-appearance';
+import { tokenStyle } from './token-style';
 
 export interface AppTextProps extends TextProps {
   variant?: TypeVariant;
@@ -24,7 +25,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={TYPE[variant].maxScale}
-      style={[styles[variant], { color, textAlign: align }, style]}
+      style={[styles[variant], tokenStyle('color', color), tokenStyle('textAlign', align), style]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
     />

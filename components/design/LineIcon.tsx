@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/use-appearance';
 import { ICONS, type IconName } from './icons';
@@ -14,9 +14,9 @@ interface Props {
 export function LineIcon({ name, tone = 'text', size = 22 }: Props): ReactNode {
   const Drawing = ICONS[name];
   const color = usePalette()[tone];
-  return (
-    <View aria-hidden>
-      <Drawing size={size} color={color} />
-    </View>
-  );
+  return <Drawing aria-hidden size={size} color={color} style={styles.icon} />;
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { RADIUS, SPACE } from '@/constants/spacing';
 import { usePalette } from '@/hooks/use-appearance';
+import { tokenStyle } from './token-style';
 
 interface Props extends ViewProps {
   fill?: Tone;
@@ -10,17 +11,17 @@ interface Props extends ViewProps {
 
 /** A quiet card. */
 export function Panel({ fill = 'card', style, ...rest }: Props): ReactNode {
-  const backgroundColor = usePalette()[fill];
-  return <View style={[styles.panel, { backgroundColor }, style]} {...rest} />;
+  const background = tokenStyle('backgroundColor', usePalette()[fill]);
+  return <View style={[styles.panel, background, style]} {...rest} />;
 }
 
 /** A card of rows, with a line between each two. */
 export function ListPanel({ children, ...rest }: Props): ReactNode {
-  const borderColor = usePalette().divider;
+  const divided = [styles.divided, tokenStyle('borderTopColor', usePalette().divider)];
   return (
     <Panel style={styles.list} {...rest}>
       {Children.map(Children.toArray(children), (row, index) => (
-        <View style={index > 0 && [styles.divided, { borderColor }]}>{row}</View>
+        <View style={index > 0 && divided}>{row}</View>
       ))}
     </Panel>
   );

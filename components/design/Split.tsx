@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Space } from '@/constants/spacing';
 import { useAppearance } from '@/hooks/use-appearance';
 import { Row, Stack } from './Stack';
+import { tokenStyle } from './token-style';
 
 interface Props {
   children: ReactNode;
@@ -20,7 +21,7 @@ export function Split({ children, shares, align = 'flex-start', gap = 'md' }: Pr
   return (
     <Row gap={gap} align={align}>
       {Children.map(children, (child, index) => (
-        <View style={{ flex: (shares?.[index] ?? 1) || undefined }}>{child}</View>
+        <View style={tokenStyle('flex', (shares?.[index] ?? 1) || undefined)}>{child}</View>
       ))}
     </Row>
   );

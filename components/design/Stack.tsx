@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type FlexAlignType, type ViewProps } from 'react-native';
 import { SPACE, type Space } from '@/constants/spacing';
+import { tokenStyle } from './token-style';
 
 interface Props extends ViewProps {
   gap?: Space;
@@ -11,12 +12,8 @@ interface Props extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'md', align, fills, style, ...rest }: Props): ReactNode {
-  return (
-    <View
-      style={[{ gap: SPACE[gap], alignItems: align }, fills && styles.fills, style]}
-      {...rest}
-    />
-  );
+  const layout = [tokenStyle('gap', SPACE[gap]), tokenStyle('alignItems', align)];
+  return <View style={[layout, fills && styles.fills, style]} {...rest} />;
 }
 
 /** Children side by side. With `wraps`, those that do not fit go on to the next line. */

@@ -19,7 +19,10 @@ export interface Words {
 }
 
 const CATALOGUES: Record<Language, Catalogue> = { es, en };
-const i18n = new I18n(CATALOGUES);
+
+// Assigned, since the constructor would spend start-up time on a deep copy.
+const i18n = new I18n();
+i18n.translations = CATALOGUES;
 
 export const WORDS: Record<Language, Words> = { es: wordsIn('es'), en: wordsIn('en') };
 

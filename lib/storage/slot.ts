@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { Refusal } from '@/lib/refusal';
 import { parseJson } from '@/lib/utils/json';
+import { utf8Length } from '@/lib/utils/text';
 import { newRecoveryKey } from './recovery';
 import type { TripStore } from './trip-store';
 
@@ -107,5 +108,5 @@ export class Slot<Value> {
 }
 
 function contentOf<Value>(text: string | null, value: Value): Content<Value> {
-  return { text, value, bytes: new TextEncoder().encode(text ?? '').length };
+  return { text, value, bytes: utf8Length(text ?? '') };
 }

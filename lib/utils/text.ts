@@ -13,3 +13,9 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
+
+/** Encodes only what is not ASCII, which in a megabyte of JSON is very little. */
+export function utf8Length(text: string): number {
+  const wide = text.match(/[\u0080-\uffff]+/g)?.join('') ?? '';
+  return text.length - wide.length + new TextEncoder().encode(wide).length;
+}

@@ -1,9 +1,13 @@
 import { execFileSync } from 'node:child_process';
 
-/** Tree shaking is still marked unstable, so only the web build uses it: the tests run that output. */
-export const TREE_SHAKING = {
+/**
+ * Tree shaking, and default imports that load on first use. Both are still marked unstable, so only
+ * the web build takes them: the tests run that output.
+ */
+export const WEB_OPTIONS = {
   EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
   EXPO_UNSTABLE_TREE_SHAKING: '1',
+  EXPO_UNSTABLE_LIVE_BINDINGS: '0',
 };
 
 export function expo(args: string[], settings: Record<string, string> = {}): void {

@@ -1,13 +1,13 @@
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { generateSW } from 'workbox-build';
 import { PAGE_PATHS, TAB_PATHS } from '@/app/routes';
-import { expo, TREE_SHAKING } from './expo';
+import { expo, WEB_OPTIONS } from './expo';
 
 export const SITE = 'dist';
 
 export async function buildSite(): Promise<void> {
-  expo(['export', '--platform', 'web', '--output-dir', SITE], TREE_SHAKING);
+  expo(['export', '--platform', 'web', '--output-dir', SITE], WEB_OPTIONS);
   writePages();
   await writeServiceWorker();
 }
@@ -22,20 +22,8 @@ export function scriptSizes(): [name: string, bytes: number][] {
 
 /** One copy of the page at each screen's path, so that a reload works on a host with no rewrites. */
 function writePages(): void {
-  const preloads = readdirSync(SITE, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.ttf'))
-    .map(
-      (file) =>
-        `<link rel="preload" as="font" crossorigin href="/${file.replaceAll(path.sep, '/')}">`,
-    );
-  const page = readFileSync(path.join(SITE, 'index.html'), 'utf8').replace(
-    '</head>',
-    `${preloads.join('')}</head>`,
-  );
-
-  for (const folder of Object.values({ ...TAB_PATHS, ...PAGE_PATHS })) {
-    mkdirSync(path.join(SITE, folder), { recursive: true });
-    writeFileSync(path.join(SITE, folder, 'index.html'), page);
+  for (const folder of Object.values({ ...TAB_PATHS, ...PAGE_PATHS }).filter(Boolean)) {
+    cpSync(path.join(SITE, 'index.html'), path.join(SITE, folder, 'index.html'));
   }
 }
 
@@ -43,7 +31,7 @@ async function writeServiceWorker(): Promise<void> {
   const { count, warnings } = await generateSW({
     swDest: path.join(SITE, 'sw.js'),
     globDirectory: SITE,
-    globPatterns: ['index.html', '**/*.{js,css,ttf,png,ico,webmanifest}'],
+    globPatterns: ['index.html', '**/*.{js,css,woff2,png,ico,webmanifest}'],
     // The default would skip assets under a folder named node_modules.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 5_000_000,

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/design/Amount';
 import { AppText } from '@/components/design/AppText';
 import { Meter, type MeterProps } from '@/components/design/Meter';
-import { Split } from '@/components/design/Split';
-import { Stack } from '@/components/design/Stack';
 import type { Tone } from '@/constants/palette';
 import { SPACE } from '@/constants/spacing';
+import { useAppearance } from '@/hooks/use-appearance';
 import type { Entry } from '@/lib/i18n/trip-words';
 
 interface Props extends Entry {
@@ -19,24 +18,31 @@ interface Props extends Entry {
 /** A name, a note and an amount, over a bar if it is one of a ranking. */
 export function EntryRow(props: Props): ReactNode {
   const { title, note, amountArs, meter, isStressed, noteTone = 'secondary', amountTestID } = props;
+  const { hasLargeText } = useAppearance();
   return (
-    <Stack gap="sm" accessible style={styles.row}>
-      <Split shares={[1, 0]} align="center">
-        <Stack gap="none">
-          <AppText variant={isStressed ? 'strong' : 'body'}>{title}</AppText>
-          {note ? (
-            <AppText variant="caption" tone={noteTone}>
-              {note}
-            </AppText>
-          ) : null}
-        </Stack>
-        <Amount pesos={amountArs} testID={amountTestID} />
-      </Split>
+    <View accessible style={styles.row}>
+      <View style={hasLargeText ? styles.ownLine : styles.words}>
+        <AppText variant={isStressed ? 'strong' : 'body'}>{title}</AppText>
+        {note ? (
+          <AppText variant="caption" tone={noteTone}>
+            {note}
+          </AppText>
+        ) : null}
+      </View>
+      <Amount pesos={amountArs} testID={amountTestID} />
       {meter && <Meter {...meter} />}
-    </Stack>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: SPACE.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.md,
+  },
+  words: { flex: 1, minWidth: 104 },
+  ownLine: { width: '100%' },
 });

@@ -46,7 +46,7 @@ export function ToastHost(): ReactNode {
 function ToastCard({ kind, text, detail, onUndo }: Message): ReactNode {
   useAnnouncement(dotted(text, detail));
   return (
-    <Panel fill="toast" testID="toast" style={[styles.card, !onUndo && styles.passive]}>
+    <Panel fill="toast" testID={`toast-${kind}`} style={[styles.card, !onUndo && styles.passive]}>
       <Split shares={[1, 0]} align="center">
         <Row>
           {kind === 'working' ? <Spinner /> : <LineIcon name={kind} tone="onFill" size={20} />}

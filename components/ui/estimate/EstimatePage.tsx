@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/design/AppText';
+import { Deferred } from '@/components/design/Deferred';
 import { RoundButton } from '@/components/design/RoundButton';
 import { Stack } from '@/components/design/Stack';
 import { Columns } from '@/components/ui/common/Columns';
@@ -10,6 +11,7 @@ import { Section } from '@/components/ui/common/Section';
 import { useAppearance } from '@/hooks/use-appearance';
 import { useExports } from '@/hooks/use-exports';
 import { useWords } from '@/hooks/use-words';
+import { DAY } from '@/lib/allowance/wall-time';
 import { basisOf } from '@/lib/i18n/trip-words';
 import type { Quote } from '@/lib/trips/trip';
 import { Breakdown } from './Breakdown';
@@ -26,6 +28,8 @@ interface Props {
   moreActions: ReactNode;
   footer: ReactNode;
 }
+
+const SHORT_TRIP = 31 * DAY;
 
 /** The body that Result and Trip detail share. */
 export function EstimatePage({ title, quote, children, moreActions, footer }: Props): ReactNode {
@@ -56,23 +60,25 @@ export function EstimatePage({ title, quote, children, moreActions, footer }: Pr
         </Stack>
         <Stack gap="xl">
           {isDesk && children}
-          <Breakdown quote={quote} />
-          <Section title={t('estimate.basis')}>
-            <FactList facts={basisOf(quote, words)} />
-          </Section>
-          <Stack>
-            <MenuRow
-              icon="print"
-              title={t('estimate.document')}
-              text={t('estimate.documentHint')}
-              onPress={() => printEstimate(quote)}
-              testID="print"
-            />
-            {moreActions}
-          </Stack>
-          <AppText variant="caption" tone="secondary">
-            {t('disclaimer.footnote')}
-          </AppText>
+          <Deferred isImmediate={quote.durationMinutes <= SHORT_TRIP}>
+            <Breakdown quote={quote} />
+            <Section title={t('estimate.basis')}>
+              <FactList facts={basisOf(quote, words)} />
+            </Section>
+            <Stack>
+              <MenuRow
+                icon="print"
+                title={t('estimate.document')}
+                text={t('estimate.documentHint')}
+                onPress={() => printEstimate(quote)}
+                testID="print"
+              />
+              {moreActions}
+            </Stack>
+            <AppText variant="caption" tone="secondary">
+              {t('disclaimer.footnote')}
+            </AppText>
+          </Deferred>
         </Stack>
       </Columns>
     </Page>

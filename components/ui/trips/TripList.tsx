@@ -26,9 +26,12 @@ export function TripList({ trips, header }: Props): ReactNode {
 
   // A trip just saved, or a new search, starts at the top.
   const list = useRef<FlatList<Trip>>(null);
+  const isScrolled = useRef(false);
   const newestId = useAppState((state) => state.trips[0]?.id);
   const filter = useAppState((state) => state.filter);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [newestId, filter]);
+  useEffect(() => {
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestId, filter]);
 
   const open = ({ id }: Trip): void => navigation.navigate('TripDetail', { id });
   const removeOne = (trip: Trip): Promise<boolean> => remove([trip]);
@@ -47,9 +50,10 @@ export function TripList({ trips, header }: Props): ReactNode {
             <TripRow trip={item} onOpen={open} onDelete={removeOne} />
           </View>
         )}
+        onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
         ListHeaderComponent={header}
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         // In a browser any scroll would count as a drag, and take the focus out of the search.

@@ -51,14 +51,14 @@ export const TOUR: Record<string, Leg> = {
     await look('result-overlap');
     await app.id('label-input').fill(LONGEST_LABEL);
     await app.press('save');
-    await app.id('toast').waitFor();
+    await app.id('toast-done').waitFor();
     await look('trips-saved');
 
     await app.press('tab-calculator');
     await app.calculate({ from: '10/12/2029 08:00', to: '10/12/2029 11:45' });
     await app.failWrites();
     await app.press('save');
-    await app.id('toast').waitFor();
+    await app.id('toast-failed').waitFor();
     await look('result-short-unsaved');
   },
 

@@ -1,14 +1,12 @@
-import type { CSSProperties, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DayPicker } from 'react-day-picker';
 import { enGB } from 'react-day-picker/locale/en-GB';
 import { es } from 'react-day-picker/locale/es';
-import 'react-day-picker/style.css';
-import { FONTS } from '@/constants/typography';
 import { usePalette } from '@/hooks/use-appearance';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
 import { dateOf, toUtcDate, toWallTime, type IsoDate } from '@/lib/allowance/wall-time';
-import './calendar.css';
+import { calendarStyles } from './calendar-styles';
 
 interface Props {
   selected: IsoDate | undefined;
@@ -24,31 +22,22 @@ export default function Calendar({ selected, near, onPick }: Props): ReactNode {
   const today = useToday();
   const { language } = useWords();
 
-  const theme = {
-    color: palette.text,
-    fontFamily: FONTS.regular,
-    '--strong-font': FONTS.semibold,
-    '--quiet': palette.secondary,
-    '--hover': palette.inset,
-    '--chosen': palette.accentFill,
-    '--on-chosen': palette.onFill,
-    '--rdp-accent-color': palette.accent,
-  } as CSSProperties;
-
   return (
-    <DayPicker
-      mode="single"
-      required
-      autoFocus
-      fixedWeeks
-      showOutsideDays
-      timeZone="UTC"
-      locale={LOCALES[language]}
-      style={theme}
-      today={toUtcDate(today)}
-      defaultMonth={toUtcDate(selected ?? near ?? today)}
-      selected={selected ? toUtcDate(selected) : undefined}
-      onSelect={(date) => onPick(dateOf(toWallTime(date)))}
-    />
+    <>
+      <style>{calendarStyles(palette)}</style>
+      <DayPicker
+        mode="single"
+        required
+        autoFocus
+        fixedWeeks
+        showOutsideDays
+        timeZone="UTC"
+        locale={LOCALES[language]}
+        today={toUtcDate(today)}
+        defaultMonth={toUtcDate(selected ?? near ?? today)}
+        selected={selected ? toUtcDate(selected) : undefined}
+        onSelect={(date) => onPick(dateOf(toWallTime(date)))}
+      />
+    </>
   );
 }

@@ -39,7 +39,8 @@ export function ProvinceField({ name, label, date, testID }: Props): ReactNode {
         testID={testID}
       />
       <Sheet control={sheet} title={label} holdsList>
-        <ProvinceList value={value} date={date} onChoose={choose} />
+        {/* Not even named while closed, which keeps the picker's code out of start-up. */}
+        {sheet.isOpen && <ProvinceList value={value} date={date} onChoose={choose} />}
       </Sheet>
     </Field>
   );
