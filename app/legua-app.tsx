@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { Deferred } from '@/components/design/Deferred';
 import { ConfirmHost } from '@/components/ui/common/ConfirmHost';
 import { CrashGuard } from '@/components/ui/common/CrashGuard';
 import { ToastHost } from '@/components/ui/common/ToastHost';
@@ -52,7 +53,9 @@ function Shell(): ReactNode {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <CrashGuard>
         <ConfirmHost>{hasAccepted ? <RootNavigator /> : <DisclaimerScreen />}</ConfirmHost>
-        <ToastHost />
+        <Deferred>
+          <ToastHost />
+        </Deferred>
       </CrashGuard>
     </View>
   );

@@ -25,12 +25,12 @@ export function useTripCommands(): TripCommands {
   const words = useWords();
   const { t } = words;
 
-  function undo(): void {
+  const undo = (): void => {
     undoDelete().then(
       () => tell(t('trips.undone')),
       (error: unknown) => fail('undo', error, undo),
     );
-  }
+  };
 
   const remove: TripCommands['remove'] = (trips) =>
     attempt('delete', async () => {

@@ -21,6 +21,8 @@ export function TripsScreen(): ReactNode {
 
 function SavedTrips(): ReactNode {
   const trips = useShownTrips();
+  // Typing shows in the box and in the total at once; the cards follow without holding it up.
+  const listed = useDeferredValue(trips);
   const hasSaved = useAppState((state) => state.trips.length > 0);
   const { hasLargeText } = useAppearance();
   const navigation = useNavigation();
@@ -55,7 +57,7 @@ function SavedTrips(): ReactNode {
           <ShownTotal trips={trips} />
         </Gutter>
       )}
-      <TripList trips={trips} header={header} />
+      <TripList trips={listed} header={header} />
     </PageFrame>
   );
 }

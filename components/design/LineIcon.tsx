@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '@/constants/palette';
 import { usePalette } from '@/hooks/use-appearance';
@@ -12,9 +12,8 @@ interface Props {
 
 /** Always decoration: the control around it carries the name. */
 export function LineIcon({ name, tone = 'text', size = 22 }: Props): ReactNode {
-  const Drawing = ICONS[name];
   const color = usePalette()[tone];
-  return <Drawing aria-hidden size={size} color={color} style={styles.icon} />;
+  return createElement(ICONS[name](), { 'aria-hidden': true, size, color, style: styles.icon });
 }
 
 const styles = StyleSheet.create({

@@ -10,8 +10,7 @@ import type { Trip } from '@/lib/trips/trip';
 import { sumOf } from '@/lib/utils/lists';
 import { COLUMNS, type Column } from './columns';
 
-const FORMATS: Record<Column['kind'], string> = {
-  text: '@',
+const FORMATS = {
   moment: 'dd/mm/yyyy hh:mm',
   days: '0.0',
   pesos: '"$" #,##0',
@@ -53,8 +52,9 @@ export async function tripsWorkbook(
 }
 
 function cell(column: Column, trip: Trip, words: Words): Cell {
+  // A string is stored as text, whatever it starts with.
+  if (column.kind === 'text') return column.read(trip, words) || null;
   const format = FORMATS[column.kind];
-  if (column.kind === 'text') return { type: String, format, value: column.read(trip, words) };
   if (column.kind === 'moment') return { type: Date, format, value: toUtcDate(column.read(trip)) };
   return { type: Number, format, value: column.read(trip) };
 }

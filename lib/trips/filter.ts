@@ -51,11 +51,17 @@ function byName(a: ProvinceCode, b: ProvinceCode): number {
 function testsOf({ search, provinceCode, month, label, withExtras }: TripFilter): Test[] {
   const tests: Test[] = [];
   if (month) tests.push((trip) => monthOf(trip.departureAt) === month);
-  if (provinceCode) tests.push((trip) => routeOf(trip).includes(provinceCode));
+  if (provinceCode) tests.push(visits([provinceCode]));
   if (withExtras) tests.push((trip) => extrasOf(trip) > 0);
   if (label !== undefined) tests.push(hasLabel(label));
   if (search?.trim()) tests.push(mentions(search));
   return tests;
+}
+
+function visits(codes: ProvinceCode[]): Test {
+  const isAmong = (place: Pick<Trip, 'provinceCode'>): boolean =>
+    codes.includes(place.provinceCode);
+  return (trip) => isAmong(trip) || Boolean(trip.stops?.some(isAmong));
 }
 
 function hasLabel(label: string | null): Test {
@@ -67,9 +73,7 @@ function hasLabel(label: string | null): Test {
 function mentions(search: string): Test {
   const phrase = fold(search);
   const isWholeLabel = hasLabel(search);
-  const provinces = searchProvinces(search);
+  const visitsProvince = visits(searchProvinces(search));
   return (trip) =>
-    foldedLabelOf(trip).includes(phrase) ||
-    isWholeLabel(trip) ||
-    routeOf(trip).some((code) => provinces.includes(code));
+    foldedLabelOf(trip).includes(phrase) || isWholeLabel(trip) || visitsProvince(trip);
 }

@@ -7,7 +7,14 @@ const SUGGESTIONS = 4;
 
 type Labelled = Pick<Plan, 'label'>;
 
-export const foldedLabelOf = memoise((trip: Labelled): string => fold(trip.label ?? ''));
+// A company has few labels and many trips, so each label is folded once.
+const foldedLabels = new Map<string | null, string>();
+
+export function foldedLabelOf({ label }: Labelled): string {
+  const folded = foldedLabels.get(label) ?? fold(label ?? '');
+  foldedLabels.set(label, folded);
+  return folded;
+}
 
 /** Labels that differ only in case, accents or spaces have one key. No label is the empty key. */
 export function labelKeyOf(trip: Labelled): string {

@@ -54,7 +54,7 @@ export function TripList({ trips, header }: Props): ReactNode {
         ListHeaderComponent={header}
         initialNumToRender={5}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        windowSize={4}
         keyboardShouldPersistTaps="handled"
         // In a browser any scroll would count as a drag, and take the focus out of the search.
         keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
