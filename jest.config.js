@@ -16,9 +16,15 @@ const shared = {
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { ...shared, displayName: 'logic', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'logic',
+      testEnvironment: '<rootDir>/test/support/zoned-environment.js',
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
     ...['ios', 'android'].map((platform) => ({
       ...shared,
+      displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/test/{screens,device}/**/*.test.{ts,tsx}'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],

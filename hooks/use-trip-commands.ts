@@ -27,7 +27,7 @@ export function useTripCommands(): TripCommands {
 
   const undo = (): void => {
     undoDelete().then(
-      () => tell(t('trips.undone')),
+      (wasInTime) => wasInTime && tell(t('trips.undone')),
       (error: unknown) => fail('undo', error, undo),
     );
   };

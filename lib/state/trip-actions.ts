@@ -14,7 +14,8 @@ export interface TripActions {
   clearFilter(): void;
   /** Gives the number of trips that Undo would now bring back. */
   deleteTrips(ids: readonly string[]): Promise<number>;
-  undoDelete(): Promise<void>;
+  /** Tells whether there was still anything to undo. */
+  undoDelete(): Promise<boolean>;
   deleteAllTrips(): Promise<void>;
   recalculateTrips(ids: readonly string[], book: RateBook): Promise<void>;
 }
@@ -47,12 +48,13 @@ export function tripActions({ store, vault, services }: Workbench): TripActions 
 
     async undoDelete() {
       const deletions = undoable();
-      if (deletions.length === 0) return;
+      if (deletions.length === 0) return false;
       store.setState({ undo: undefined });
       try {
         await vault.change(({ trips }) => ({
           trips: deletions.reduce((records, removed) => tripList.putBack(records, removed), trips),
         }));
+        return true;
       } catch (error) {
         // These are the only copies left, so the user gets another chance.
         offerUndo([...undoable(), ...deletions]);

@@ -9,7 +9,7 @@ export const SITE = 'dist';
 export async function buildSite(): Promise<void> {
   expo(['export', '--platform', 'web', '--output-dir', SITE], WEB_OPTIONS);
   writePages();
-  await writeServiceWorker();
+  await writeServiceWorker(SITE);
 }
 
 export function scriptSizes(): [name: string, bytes: number][] {
@@ -27,10 +27,10 @@ function writePages(): void {
   }
 }
 
-async function writeServiceWorker(): Promise<void> {
+export async function writeServiceWorker(folder: string): Promise<void> {
   const { count, warnings } = await generateSW({
-    swDest: path.join(SITE, 'sw.js'),
-    globDirectory: SITE,
+    swDest: path.join(folder, 'sw.js'),
+    globDirectory: folder,
     globPatterns: ['index.html', '**/*.{js,css,woff2,png,ico,webmanifest}'],
     // The default would skip assets under a folder named node_modules.
     globIgnores: [],

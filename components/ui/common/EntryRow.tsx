@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/design/Amount';
 import { AppText } from '@/components/design/AppText';
 import { Meter, type MeterProps } from '@/components/design/Meter';
+import { Touchable } from '@/components/design/Touchable';
 import type { Tone } from '@/constants/palette';
 import { SPACE } from '@/constants/spacing';
 import { useAppearance } from '@/hooks/use-appearance';
@@ -13,14 +14,17 @@ interface Props extends Entry {
   isStressed?: boolean;
   noteTone?: Tone;
   amountTestID?: string;
+  onPress?(): void;
 }
 
 /** A name, a note and an amount, over a bar if it is one of a ranking. */
 export function EntryRow(props: Props): ReactNode {
   const { title, note, amountArs, meter, isStressed, noteTone = 'secondary', amountTestID } = props;
   const { hasLargeText } = useAppearance();
+  const Frame = props.onPress ? Touchable : View;
+
   return (
-    <View accessible style={styles.row}>
+    <Frame accessible style={styles.row} onPress={props.onPress}>
       <View style={hasLargeText ? styles.ownLine : styles.words}>
         <AppText variant={isStressed ? 'strong' : 'body'}>{title}</AppText>
         {note ? (
@@ -31,7 +35,7 @@ export function EntryRow(props: Props): ReactNode {
       </View>
       <Amount pesos={amountArs} testID={amountTestID} />
       {meter && <Meter {...meter} />}
-    </View>
+    </Frame>
   );
 }
 
@@ -40,6 +44,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: SPACE.sm,
     paddingVertical: SPACE.md,
   },

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { ListPanel } from '@/components/design/Panel';
-import { Touchable } from '@/components/design/Touchable';
 import { EntryRow } from '@/components/ui/common/EntryRow';
 import { Section } from '@/components/ui/common/Section';
 import type { Tone } from '@/constants/palette';
@@ -38,16 +37,16 @@ export function RegionRanking({ region, alternatives, current, onChoose }: Props
         {alternatives.map((alternative) => {
           const { provinceCode, standardArs, proportion } = alternative;
           return (
-            <Touchable key={provinceCode} onPress={() => onChoose(provinceCode)}>
-              <EntryRow
-                title={PROVINCES[provinceCode].name}
-                {...remarkOn(alternative)}
-                amountArs={standardArs}
-                isStressed={provinceCode === current}
-                meter={{ region, proportion }}
-                amountTestID={`compare-${provinceCode}`}
-              />
-            </Touchable>
+            <EntryRow
+              key={provinceCode}
+              onPress={() => onChoose(provinceCode)}
+              title={PROVINCES[provinceCode].name}
+              {...remarkOn(alternative)}
+              amountArs={standardArs}
+              isStressed={provinceCode === current}
+              meter={{ region, proportion }}
+              amountTestID={`compare-${provinceCode}`}
+            />
           );
         })}
       </ListPanel>

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ListPanel } from '@/components/design/Panel';
 import { TextButton } from '@/components/design/TextButton';
-import { Touchable } from '@/components/design/Touchable';
 import { EntryRow } from '@/components/ui/common/EntryRow';
 import { Section } from '@/components/ui/common/Section';
 import { useWords } from '@/hooks/use-words';
@@ -34,13 +33,13 @@ export function Ranking({ trips, grouping, onChoose }: Props): ReactNode {
           const { provinceCode } = row.filter;
           const region = provinceCode && PROVINCES[provinceCode].region;
           return (
-            <Touchable key={row.key} onPress={() => onChoose(row.filter)}>
-              <EntryRow
-                {...reportEntry(row, words)}
-                meter={{ region, proportion: row.standardArs / largest }}
-                amountTestID="report-amount"
-              />
-            </Touchable>
+            <EntryRow
+              key={row.key}
+              onPress={() => onChoose(row.filter)}
+              {...reportEntry(row, words)}
+              meter={{ region, proportion: row.standardArs / largest }}
+              amountTestID="report-amount"
+            />
           );
         })}
         {rows.length > limit && (

@@ -98,7 +98,7 @@ export function ProvinceList({ value, date, onChoose }: Props): ReactNode {
         keyboardShouldPersistTaps: 'handled',
         ...({ ref: list, ...(aria && aria.list) } as object),
       }}
-      style={styles.hidden}
+      props={{ style: styles.hidden }}
       containerStyle={styles.fill}
       dropDownContainerStyle={styles.body}
       searchContainerStyle={styles.searchArea}
