@@ -5,15 +5,16 @@ import { priceTrip } from '@/lib/trips/pricing';
 import type { Plan, Trip } from '@/lib/trips/trip';
 import { BUNDLED_BOOK, savedAs } from './sample-data';
 
+const MODULUS = 2 ** 31 - 1;
 const TEAMS = ['Camión', 'Ventas', 'Técnica', 'Auditoría', 'Logística'];
 const AREAS = ['Norte', 'Litoral', 'Andina'];
 
 /** A year of trips under 15 labels, about a third of them with options. One seed gives one list. */
 export function manyTrips(count: number, seed: number, book = BUNDLED_BOOK): Trip[] {
-  let state = seed;
+  let state = seed * 7_919;
   const below = (limit: number): number => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state % limit;
+    state = (state * 48_271) % MODULUS;
+    return Math.floor((state / MODULUS) * limit);
   };
   const oneOf = <Item>(items: readonly Item[]): Item => items[below(items.length)] as Item;
   const upToDays = (days: number): number => TIME_STEP * below((days * DAY) / TIME_STEP);

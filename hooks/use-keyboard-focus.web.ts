@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type Ref } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type Ref } from 'react';
 
 /**
  * When a page comes to the front it names the browser tab and takes the focus: where the user
@@ -9,6 +9,11 @@ export function usePageFocus(title: string): Ref<HTMLElement> {
   const page = useRef<HTMLElement>(null);
   const lastFocused = useRef<HTMLElement>(undefined);
   const isInFront = useIsFocused();
+
+  // A tab in the background stays in the document, where Tab would still reach it.
+  useLayoutEffect(() => {
+    page.current?.style.setProperty('visibility', isInFront ? '' : 'hidden');
+  }, [isInFront]);
 
   useEffect(() => {
     if (isInFront) document.title = `${title} · Legua`;

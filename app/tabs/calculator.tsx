@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { ActionButton } from '@/components/design/ActionButton';
@@ -24,7 +24,8 @@ import { planFromForm } from '@/lib/input/plan-from-form';
 export function CalculatorScreen(): ReactNode {
   const revision = useAppState((state) => state.draftRevision);
   const [shown, setShown] = useState<number>();
-  if (useIsFocused() && shown !== revision) setShown(revision);
+  const isLookedAt = useDeferredValue(useIsFocused());
+  if (isLookedAt && shown !== revision) setShown(revision);
   return shown === revision ? <Calculator key={revision} /> : null;
 }
 

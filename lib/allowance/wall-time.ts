@@ -1,12 +1,10 @@
 /**
  * Trips are timed in Argentine wall time, written without an offset. All arithmetic treats that
- * text as UTC, so the device's zone and its daylight saving never enter a result.
+ * text as UTC and counts elapsed minutes, so the device's zone and its daylight saving never enter
+ * a result.
  */
-import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { z } from 'zod/v3';
 
 /** `2026-03-10T08:00:00` */
@@ -37,7 +35,12 @@ export const wallTimeSchema = z.string().refine(isWallTime);
 export const instantSchema = z.string().refine(isInstant);
 
 export function toUtcDate(value: WallTime | IsoDate): Date {
-  return new UTCDateMini(Date.parse(value.includes('T') ? `${value}Z` : value));
+  return new Date(value.includes('T') ? `${value}Z` : value);
+}
+
+/** For calendar functions, which work in the device's zone: noon exists on every date, and midnight may not. */
+export function toLocalNoon(value: WallTime | IsoDate): Date {
+  return new Date(`${dateOf(value)}T12:00:00`);
 }
 
 export function toWallTime(utcDate: Date): WallTime {
@@ -67,7 +70,8 @@ export function plusMinutes(start: WallTime | IsoDate, minutes: number): WallTim
 }
 
 export function roundToStep(time: WallTime): WallTime {
-  return toWallTime(roundToNearestMinutes(toUtcDate(time), { nearestTo: TIME_STEP }));
+  const minutes = minutesBetween(dateOf(time), time);
+  return plusMinutes(dateOf(time), Math.round(minutes / TIME_STEP) * TIME_STEP);
 }
 
 /** A return at 00:00 belongs to the date before. */
@@ -76,6 +80,7 @@ export function lastDateOf(returnAt: WallTime): IsoDate {
 }
 
 export function datesTouched(departureAt: WallTime, returnAt: WallTime): IsoDate[] {
-  const interval = { start: toUtcDate(dateOf(departureAt)), end: toUtcDate(lastDateOf(returnAt)) };
-  return eachDayOfInterval(interval).map((day) => dateOf(toWallTime(day)));
+  const first = dateOf(departureAt);
+  const length = Math.ceil(minutesBetween(first, returnAt) / DAY);
+  return Array.from({ length }, (_, index) => dateOf(plusMinutes(first, index * DAY)));
 }

@@ -3,13 +3,13 @@ import type { Locale } from 'date-fns/locale';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import type { Span } from '@/lib/allowance/terms';
-import { dateOf, toUtcDate, type IsoDate, type WallTime } from '@/lib/allowance/wall-time';
+import { dateOf, toLocalNoon, type IsoDate, type WallTime } from '@/lib/allowance/wall-time';
 import type { Language } from './catalogue';
 
 const LOCALES: Record<Language, Locale> = { es, en: enUS };
 
 function spell(value: WallTime | IsoDate, pattern: string, language: Language): string {
-  const text = format(toUtcDate(value), pattern, { locale: LOCALES[language] });
+  const text = format(toLocalNoon(value), pattern, { locale: LOCALES[language] });
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

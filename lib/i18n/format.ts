@@ -1,6 +1,5 @@
 /** What reads the same in both languages: es-AR amounts, day-first dates, 24-hour times. */
-import { lightFormat } from 'date-fns/lightFormat';
-import { DAY, HOUR, toUtcDate, type IsoDate, type WallTime } from '@/lib/allowance/wall-time';
+import { dateOf, DAY, HOUR, type IsoDate, type WallTime } from '@/lib/allowance/wall-time';
 import { unique } from '@/lib/utils/lists';
 
 const NO_BREAK = '\u00a0';
@@ -41,15 +40,15 @@ export function formatDuration(minutes: number): string {
 }
 
 export function formatDate(value: WallTime | IsoDate): string {
-  return lightFormat(toUtcDate(value), 'dd/MM/yyyy');
+  return dateOf(value).split('-').reverse().join('/');
 }
 
 export function formatTime(time: WallTime): string {
-  return lightFormat(toUtcDate(time), 'HH:mm');
+  return time.slice(11, 16);
 }
 
 export function formatMoment(time: WallTime): string {
-  return lightFormat(toUtcDate(time), 'dd/MM/yyyy HH:mm');
+  return `${formatDate(time)} ${formatTime(time)}`;
 }
 
 /** Joins the parts that are present with a middle dot. */

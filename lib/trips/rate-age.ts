@@ -1,7 +1,7 @@
 /** Whether the rates behind an estimate deserve a second look. */
 import { addMonths } from 'date-fns/addMonths';
 import type { AppliedRate } from '@/lib/allowance/terms';
-import { dateOf, toUtcDate } from '@/lib/allowance/wall-time';
+import { toLocalNoon } from '@/lib/allowance/wall-time';
 import type { RateBook } from '@/lib/rates/rate-book';
 import type { RateTable } from '@/lib/rates/rate-table';
 import { unique } from '@/lib/utils/lists';
@@ -36,9 +36,9 @@ function isNewer(table: RateTable, { rateTableDate, rateTableVersion }: Quote): 
 /** The tables in use that are over six months older than the departure, as `company:2026-04-01`. */
 export function staleTablesOf(quote: Quote): string[] {
   if (quote.billableDays === 0) return [];
-  const departure = toUtcDate(dateOf(quote.departureAt));
+  const departure = toLocalNoon(quote.departureAt);
   const isStale = ({ tableDate }: AppliedRate): boolean =>
-    tableDate !== undefined && addMonths(toUtcDate(tableDate), STALE_AFTER_MONTHS) < departure;
+    tableDate !== undefined && addMonths(toLocalNoon(tableDate), STALE_AFTER_MONTHS) < departure;
   const stale = ratesOf(quote).filter(isStale);
   return unique(stale.map((rate) => `${rate.source}:${rate.tableDate}`));
 }

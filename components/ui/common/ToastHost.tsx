@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Platform,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { AppText } from '@/components/design/AppText';
@@ -75,8 +81,15 @@ function Spinner(): ReactNode {
 function UndoButton({ onPress }: { onPress(): void }): ReactNode {
   const focusRef = useBorrowedFocus();
   const { t } = useWords();
+
+  // Chrome takes the first tap after a quick swipe for the end of a fling, and sends no click.
+  function pressByTouch(event: GestureResponderEvent): void {
+    event.preventDefault();
+    onPress();
+  }
+
   return (
-    <View ref={focusRef}>
+    <View ref={focusRef} onTouchEnd={Platform.OS === 'web' ? pressByTouch : undefined}>
       <TextButton label={t('common.undo')} tone="onToast" onPress={onPress} testID="undo" />
     </View>
   );

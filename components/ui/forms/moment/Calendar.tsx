@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactNode } from 'react';
 import { DayPicker } from 'react-day-picker';
 import { enGB } from 'react-day-picker/locale/en-GB';
@@ -5,7 +6,7 @@ import { es } from 'react-day-picker/locale/es';
 import { usePalette } from '@/hooks/use-appearance';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
-import { dateOf, toUtcDate, toWallTime, type IsoDate } from '@/lib/allowance/wall-time';
+import { toLocalNoon, type IsoDate } from '@/lib/allowance/wall-time';
 import { calendarStyles } from './calendar-styles';
 
 interface Props {
@@ -31,12 +32,11 @@ export default function Calendar({ selected, near, onPick }: Props): ReactNode {
         autoFocus
         fixedWeeks
         showOutsideDays
-        timeZone="UTC"
         locale={LOCALES[language]}
-        today={toUtcDate(today)}
-        defaultMonth={toUtcDate(selected ?? near ?? today)}
-        selected={selected ? toUtcDate(selected) : undefined}
-        onSelect={(date) => onPick(dateOf(toWallTime(date)))}
+        today={toLocalNoon(today)}
+        defaultMonth={toLocalNoon(selected ?? near ?? today)}
+        selected={selected ? toLocalNoon(selected) : undefined}
+        onSelect={(date) => onPick(lightFormat(date, 'yyyy-MM-dd'))}
       />
     </>
   );

@@ -96,6 +96,8 @@ export function ProvinceList({ value, date, onChoose }: Props): ReactNode {
       flatListProps={{
         initialNumToRender: PROVINCE_CODES.length,
         keyboardShouldPersistTaps: 'handled',
+        // A key can come before the rows are measured, while the cursor is still among the first.
+        onScrollToIndexFailed: ignore,
         ...({ ref: list, ...(aria && aria.list) } as object),
       }}
       props={{ style: styles.hidden }}
