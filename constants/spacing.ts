@@ -8,6 +8,8 @@ export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
 
 export const WIDTH = {
+  /** Below this, a phone counts as narrow. */
+  phone: 390,
   /** From here on, the tabs become a sidebar and pages use two columns. */
   desk: 900,
   sidebar: 232,

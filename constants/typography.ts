@@ -29,7 +29,7 @@ export const TYPE = {
   pageTitle: typeStyle(34, 41, 'bold', 1.1),
   headline: typeStyle(28, 34, 'bold', 1.1),
   section: typeStyle(22, 28, 'semibold', 1.6),
-  cardTitle: typeStyle(20, 26, 'semibold', 1.7),
+  cardTitle: typeStyle(20, 26, 'semibold', 1.5),
   body: typeStyle(17, 23, 'regular'),
   strong: typeStyle(17, 23, 'semibold'),
   supporting: typeStyle(15, 21, 'regular'),

@@ -15,6 +15,7 @@ interface Props {
 export interface Appearance {
   scheme: Scheme;
   isDesk: boolean;
+  isNarrow: boolean;
   /** With enlarged text, things that stood side by side go one under another. */
   hasLargeText: boolean;
   reducesMotion: boolean;
@@ -25,6 +26,7 @@ const LARGE_TEXT_SCALE = 1.3;
 export const AppearanceContext = createContext<Appearance>({
   scheme: 'light',
   isDesk: false,
+  isNarrow: false,
   hasLargeText: false,
   reducesMotion: false,
 });
@@ -34,6 +36,7 @@ export function AppearanceProvider({ theme, language, children }: Props): ReactN
   const scheme = theme === 'system' ? deviceScheme : theme;
   const { width, fontScale } = useWindowDimensions();
   const isDesk = width >= WIDTH.desk;
+  const isNarrow = width < WIDTH.phone;
   const hasLargeText = textScale(fontScale) >= LARGE_TEXT_SCALE;
   const [reducesMotion, setReducesMotion] = useState(false);
 
@@ -46,8 +49,8 @@ export function AppearanceProvider({ theme, language, children }: Props): ReactN
   }, []);
 
   const appearance = useMemo<Appearance>(
-    () => ({ scheme, isDesk, hasLargeText, reducesMotion }),
-    [scheme, isDesk, hasLargeText, reducesMotion],
+    () => ({ scheme, isDesk, isNarrow, hasLargeText, reducesMotion }),
+    [scheme, isDesk, isNarrow, hasLargeText, reducesMotion],
   );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }

@@ -2,10 +2,7 @@
 <html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
-    <meta
-      name="viewport"
-      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
-    />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <!-- The browser itself refuses any request to another origin. -->
     <meta
       http-equiv="Content-Security-Policy"
@@ -49,6 +46,9 @@
         html {
           background: black;
         }
+      }
+      input {
+        text-overflow: ellipsis;
       }
       :focus-visible {
         outline: 2px solid var(--focus-ring);

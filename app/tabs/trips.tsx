@@ -24,7 +24,7 @@ function SavedTrips(): ReactNode {
   // Typing shows in the box and in the total at once; the cards follow without holding it up.
   const listed = useDeferredValue(trips);
   const hasSaved = useAppState((state) => state.trips.length > 0);
-  const { hasLargeText } = useAppearance();
+  const { isNarrow, hasLargeText } = useAppearance();
   const navigation = useNavigation();
   const { t } = useWords();
 
@@ -50,7 +50,12 @@ function SavedTrips(): ReactNode {
   );
 
   return (
-    <PageFrame isTab isWide title={t('tabs.Trips')} actions={actions}>
+    <PageFrame
+      isTab
+      isWide
+      title={t(isNarrow || hasLargeText ? 'report.trips' : 'tabs.Trips')}
+      actions={actions}
+    >
       {hasSaved && (
         <Gutter isWide>
           {!hasLargeText && <TripFilters />}

@@ -12,7 +12,11 @@ interface Props extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'md', align, fills, style, ...rest }: Props): ReactNode {
-  const layout = [tokenStyle('gap', SPACE[gap]), tokenStyle('alignItems', align)];
+  const layout = [
+    tokenStyle('rowGap', SPACE[gap]),
+    tokenStyle('columnGap', SPACE[gap]),
+    tokenStyle('alignItems', align),
+  ];
   return <View style={[layout, fills && styles.fills, style]} {...rest} />;
 }
 

@@ -33,7 +33,11 @@ export async function tripsWorkbook(
 ): Promise<Uint8Array<ArrayBuffer>> {
   const { t } = words;
   const rows: Cell[][] = [
-    COLUMNS.map((column) => ({ ...HEADER_STYLE, value: t(column.title) })),
+    COLUMNS.map((column) => ({
+      ...HEADER_STYLE,
+      value: t(column.title),
+      align: column.kind === 'text' ? 'left' : 'right',
+    })),
     ...trips.map((trip) => COLUMNS.map((column) => cell(column, trip, words))),
     COLUMNS.map((column, index) =>
       index === 0 ? { ...TOTAL_STYLE, value: t('columns.total') } : totalCell(column, index, trips),
@@ -42,12 +46,16 @@ export async function tripsWorkbook(
     [{ value: t('disclaimer.footnote'), fontStyle: 'italic' }],
   ];
 
-  const file = writeXlsxFile(rows, {
-    sheet: t('report.trips'),
-    columns: COLUMNS.map(({ width }) => ({ width })),
-    stickyRowsCount: 1,
-    orientation: 'landscape',
-  });
+  const file = writeXlsxFile(
+    rows,
+    {
+      sheet: t('report.trips'),
+      columns: COLUMNS.map(({ width }) => ({ width })),
+      stickyRowsCount: 1,
+      orientation: 'landscape',
+    },
+    { fontFamily: 'Arial', fontSize: 10 },
+  );
   return new Uint8Array(await file.toArrayBuffer());
 }
 

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '@/constants/spacing';
 import { useAppearance, usePalette } from '@/hooks/use-appearance';
+import { useCrampedByKeyboard } from '@/hooks/use-cramped-by-keyboard';
 import { Gutter } from './Gutter';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 
@@ -16,6 +17,7 @@ interface Props extends PageFrameProps {
 export function Page({ children, footer, isPlainText, ...frame }: Props): ReactNode {
   const { isDesk } = useAppearance();
   const borderColor = usePalette().divider;
+  const isCramped = useCrampedByKeyboard();
   const insets = useSafeAreaInsets();
   // Under a phone's tab, the tab bar is what keeps clear of the home bar.
   const clearance = { paddingBottom: frame.isTab && !isDesk ? 0 : insets.bottom };
@@ -31,7 +33,7 @@ export function Page({ children, footer, isPlainText, ...frame }: Props): ReactN
           {children}
         </Gutter>
       </ScrollView>
-      {footer && (
+      {footer && !isCramped && (
         <View style={[styles.footer, clearance, { borderColor }]}>
           <Gutter isWide={frame.isWide}>
             <View style={[styles.actions, isDesk && styles.deskActions]}>{footer}</View>

@@ -1,3 +1,5 @@
+import { dateRange } from '@/lib/i18n/calendar-words';
+import { dotted } from '@/lib/i18n/format';
 import {
   basisOf,
   dayEntry,
@@ -32,6 +34,7 @@ export function estimatePage(quote: Quote, now: Date, words: Words): PrintablePa
   const sheet = {
     name: fileName('estimate', now, words, quote.label ?? routeName(quote)),
     heading: t('estimate.heading'),
+    subject: dotted(quote.label, routeName(quote), dateRange(quote, words.language)),
     body: html`${body}`,
     closing: entryTable(t('estimate.ranges'), rangeEntries(quote, words), t('ranges.standard')),
     signer: t('document.traveller'),

@@ -13,6 +13,8 @@ const SHORT_TABLE = 12;
 interface Sheet {
   name: string;
   heading: string;
+  /** Says above the signatures what is being signed. */
+  subject: string;
   body: Markup;
   /** Stays on one page with the signatures, so that nobody signs a blank sheet. */
   closing: Markup;
@@ -46,6 +48,7 @@ export function printablePage(sheet: Sheet, now: Date, { t, language }: Words): 
         ${sheet.body}
         <div class="closing">
           ${sheet.closing}
+          <p class="quiet subject">${sheet.subject}</p>
           <div class="signatures">${[sheet.signer, t('document.approver')].map(signature)}</div>
           <p class="quiet">${t('disclaimer.footnote')}</p>
         </div>
@@ -78,9 +81,9 @@ export function entryTable(heading: string, entries: Entry[], stressed?: string)
 
   return html`<table class="entries ${entries.length <= SHORT_TABLE && 'short'}">
     <colgroup>
-      <col style="width: 30%" />
+      <col style="width: 28%" />
       <col />
-      <col style="width: 19%" />
+      <col style="width: 15%" />
     </colgroup>
     <thead>
       <tr>

@@ -19,9 +19,10 @@ export function reportPage(
   const { t, quantity } = words;
   const summary = summarise(trips);
   const scope = scopeName(filter, words);
+  const subject = scope || t('report.allTrips');
 
   const facts = factTable([
-    { name: t('report.scope'), values: [scope || t('report.allTrips')] },
+    { name: t('report.scope'), values: [subject] },
     { name: t('report.trips'), values: [quantity(summary.tripCount)] },
     { name: t('estimate.billableDays'), values: [quantity(summary.billableDays)] },
     { name: t('estimate.source'), values: unique(trips.flatMap((trip) => sourcesOf(trip, words))) },
@@ -34,6 +35,7 @@ export function reportPage(
   const sheet = {
     name: fileName('report', now, words, scope),
     heading: t('report.heading'),
+    subject,
     body: html`${facts}${groupings}`,
     closing: entryTable(t('report.totals'), totalEntries(summary, words), t('ranges.standard')),
     signer: t('document.preparer'),
