@@ -44,7 +44,7 @@ const HEAVY_IMPORTS = [
 const NOT_IN_HERMES = 'Hermes lacks this, which tests in Node and Chromium would not notice.';
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'build', 'android', 'ios', '**/.expo', 'test-results']),
+  globalIgnores(['**/dist', 'build', 'android', 'ios', '**/.expo', 'test-results']),
   expoConfig,
   { rules: { 'import/no-restricted-paths': ['error', { zones: ZONES }] } },
   {

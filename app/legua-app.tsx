@@ -1,3 +1,4 @@
+import { NavigationBar as AndroidButtons } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,13 +45,14 @@ function Launch(): ReactNode {
 
 function Shell(): ReactNode {
   const hasAccepted = useAppState((state) => state.settings.disclaimerAccepted);
-  const { scheme } = useAppearance();
+  const systemIcons = useAppearance().scheme === 'dark' ? 'light' : 'dark';
   const { page } = usePalette();
   const { left, right } = useSafeAreaInsets();
 
   return (
     <View style={[styles.shell, { backgroundColor: page, paddingLeft: left, paddingRight: right }]}>
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemIcons} />
+      <AndroidButtons style={systemIcons} />
       <CrashGuard>
         <ConfirmHost>{hasAccepted ? <RootNavigator /> : <DisclaimerScreen />}</ConfirmHost>
         <Deferred>

@@ -1,15 +1,18 @@
+import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/design/AppText';
 import { Gutter } from '@/components/ui/common/Gutter';
 import { MenuRow } from '@/components/ui/common/MenuRow';
+import { FONT_FILES } from '@/constants/font-files';
 import { PALETTES } from '@/constants/palette';
 import { SPACE } from '@/constants/spacing';
-import { useAppFonts } from '@/hooks/use-app-fonts';
 import { SCENARIOS, type Scenario } from './scenarios';
 
 export function ScenarioMenu({ onChoose }: { onChoose(scenario: Scenario): void }): ReactNode {
-  if (!useAppFonts()) return null;
+  // The demo has no public/index.html to declare them in a browser.
+  const [hasFonts] = useFonts(FONT_FILES);
+  if (!hasFonts) return null;
   return (
     <ScrollView style={styles.page}>
       <Gutter style={styles.menu}>

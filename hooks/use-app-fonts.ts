@@ -1,11 +1,5 @@
 import { useFonts } from 'expo-font';
-import { FONTS } from '@/constants/typography';
-
-const FONT_FILES: Record<string, number> = {
-  [FONTS.regular]: require('../assets/fonts/Inter-Regular.ttf'),
-  [FONTS.semibold]: require('../assets/fonts/Inter-SemiBold.ttf'),
-  [FONTS.bold]: require('../assets/fonts/Inter-Bold.ttf'),
-};
+import { FONT_FILES } from '@/constants/font-files';
 
 /** True once text can be drawn: in Inter or, should that fail to load, in the system's font. */
 export function useAppFonts(): boolean {

@@ -1,3 +1,4 @@
+import { Keyboard, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { UNDO_MILLISECONDS } from '@/constants/limits';
 import type { Catalogue } from '@/lib/i18n/catalogue';
@@ -66,6 +67,8 @@ async function withProgress<Result>(
 }
 
 function show(message: Message): void {
+  // The library lifts a toast over the keyboard on iOS only.
+  if (Platform.OS === 'android') Keyboard.dismiss();
   Toast.show({
     type: 'message',
     props: message,

@@ -12,6 +12,8 @@ interface Props {
   onPress(): void;
   icon?: IconName;
   tone?: Tone;
+  /** `false` keeps a press that a surrounding view tries to take over. */
+  cancelable?: boolean;
   testID?: string;
 }
 

@@ -3,7 +3,7 @@ import { sumOf } from '@/lib/utils/lists';
 import type { DayRule, Span, Terms } from './terms';
 import { datesTouched, DAY, HOUR, minutesBetween, type IsoDate } from './wall-time';
 
-export type DayShare = 0 | 0.5 | 1;
+type DayShare = 0 | 0.5 | 1;
 
 export interface CountedDay {
   date: IsoDate;

@@ -24,7 +24,8 @@ export const files: Files = {
     const { width, height, margin } = A4;
     // iOS takes its margins from here, and Android from the page's own `@page` rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    const { uri } = await printToFileAsync({ html, width, height, margins });
+    // Without a zoom of its own, the page would follow the font size set on an Android phone.
+    const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
     const file = exportNamed(`${name}.pdf`);
     await new File(uri).move(file, { overwrite: true });
     await offer(file, 'application/pdf');

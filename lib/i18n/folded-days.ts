@@ -9,10 +9,6 @@ import type { Words } from './words';
 
 const MOST_LINES_UNFOLDED = 10;
 
-export function isLongBreakdown(lines: readonly DayLine[]): boolean {
-  return lines.length > MOST_LINES_UNFOLDED;
-}
-
 /**
  * A long breakdown in few lines: full days in a row that are paid alike become one. Nothing is
  * left out, so the lines still add up and the taper still shows.
@@ -34,10 +30,11 @@ export function foldedDayEntries(lines: readonly DayLine[], quote: Quote, words:
 }
 
 function runsOf(lines: readonly DayLine[]): NonEmpty<DayLine>[] {
+  const isLong = lines.length > MOST_LINES_UNFOLDED;
   const runs: NonEmpty<DayLine>[] = [];
   for (const line of lines) {
     const run = runs.at(-1);
-    if (run && isLongBreakdown(lines) && arePaidAlike(run[0], line)) run.push(line);
+    if (run && isLong && arePaidAlike(run[0], line)) run.push(line);
     else runs.push([line]);
   }
   return runs;

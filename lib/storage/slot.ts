@@ -81,10 +81,11 @@ export class Slot<Value> {
     this.settle(next, 'sound');
   }
 
-  /** Gives up on whatever the key holds. */
+  /** Gives up on whatever the key holds. It writes, since iOS would not remove a key that it has forgotten. */
   async erase(): Promise<void> {
-    await this.put(null);
-    this.settle(contentOf(null, this.shape.empty), 'sound');
+    const empty = this.prepare(this.shape.empty);
+    await this.put(empty.text);
+    this.settle(empty, 'sound');
   }
 
   private async keepDamagedText(now: Date): Promise<void> {

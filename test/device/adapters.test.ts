@@ -55,7 +55,7 @@ test('a page becomes an A4 PDF under its own name', async () => {
   printToFileAsync.mockResolvedValue({ uri: cachedFile('Print', 'random.pdf', '%PDF').uri });
   await files.print({ name: 'estimacion', html: '<p>' });
   expect(printToFileAsync).toHaveBeenCalledWith(
-    expect.objectContaining({ html: '<p>', width: 595, height: 842 }),
+    expect.objectContaining({ html: '<p>', width: 595, height: 842, textZoom: 100 }),
   );
   expect([lastShared().name, await lastShared().text()]).toEqual(['estimacion.pdf', '%PDF']);
 });

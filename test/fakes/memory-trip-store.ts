@@ -5,9 +5,11 @@ const ANDROID_READ_LIMIT = 2_000_000;
 
 const bytesOf = (text: string): number => new TextEncoder().encode(text).length;
 
-/** What outlasts a restart, and what two tabs share. */
+/** What two tabs share, and what a restarted app finds. */
 export class MemoryDisk {
   readonly texts: Map<string, string>;
+  /** iOS's write cache. There is one, so any later write replaces what it holds for that key. */
+  readonly cached = new Map<string, string | null>();
   readonly lock = createQueue();
   readonly listeners = new Map<TripStore, () => void>();
   /** In characters, over all keys. */
@@ -37,7 +39,6 @@ interface Faults {
 /** One running app's view of a disk. It fails as phones do when `faults` says so. */
 export class MemoryTripStore implements TripStore {
   private readonly forgotten = new Set<string>();
-  private readonly cached = new Map<string, string | null>();
 
   constructor(
     readonly disk = new MemoryDisk(),
@@ -47,7 +48,7 @@ export class MemoryTripStore implements TripStore {
   async read(key: string): Promise<string | null> {
     await this.faults.stall?.(key);
     if (this.forgotten.has(key)) return null;
-    if (this.cached.has(key)) return this.cached.get(key) ?? null;
+    if (this.disk.cached.has(key)) return this.disk.cached.get(key) ?? null;
 
     const text = this.disk.texts.get(key) ?? null;
     const isTooBig = this.faults.quirks === 'android' && bytesOf(text ?? '') > ANDROID_READ_LIMIT;
@@ -82,13 +83,13 @@ export class MemoryTripStore implements TripStore {
     const { texts, capacity, used, listeners } = this.disk;
     const growth = (text?.length ?? 0) - (texts.get(key)?.length ?? 0);
     if (this.faults.write?.(key) || (growth > 0 && used + growth > capacity)) {
-      if (this.faults.quirks === 'ios') this.cached.set(key, text);
+      if (this.faults.quirks === 'ios') this.disk.cached.set(key, text);
       throw new Error(`Could not write ${key}`);
     }
 
     for (const lost of this.forgotten) texts.delete(lost);
     this.forgotten.clear();
-    this.cached.delete(key);
+    this.disk.cached.delete(key);
     if (text === null) texts.delete(key);
     else texts.set(key, text);
     for (const [store, listener] of listeners) if (store !== this) listener();

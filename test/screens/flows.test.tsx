@@ -119,6 +119,7 @@ test('a trip can be deleted without a swipe', async () => {
     nativeEvent: { actionName: 'delete' },
   });
   await wait();
+  await press('dialog-confirm');
   expect(storedTrips(disk)).toEqual([]);
   expectText('2 trips deleted');
 });

@@ -101,7 +101,10 @@ describe.each([TRIPS_KEY, SETTINGS_KEY])('when %s cannot be read', (key) => {
     const app = await start('ios');
     await app.startOver();
     expect(condition(app)).toBe('sound');
-    expect([...app.disk.texts.keys()]).toEqual([key === TRIPS_KEY ? SETTINGS_KEY : TRIPS_KEY]);
+    expect({ trips: storedTrips(app.disk), settings: storedSettings(app.disk) }).toEqual({
+      ...STORED,
+      ...(key === TRIPS_KEY ? { trips: [] } : { settings: {} }),
+    });
   });
 });
 

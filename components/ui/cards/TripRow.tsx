@@ -17,18 +17,26 @@ interface Props {
   onOpen(trip: Trip): void;
   /** Tells whether the trip is gone. */
   onDelete(trip: Trip): Promise<boolean>;
+  /** For a screen reader, with which five seconds are too few to find Undo. */
+  onAskToDelete(trip: Trip): void;
 }
 
 /** A trip's card in the list. It is deleted by a swipe, by a screen reader's action, or at a desk by a button. */
-export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props): ReactNode {
+export const TripRow = memo(function TripRow({
+  trip,
+  onOpen,
+  onDelete,
+  onAskToDelete,
+}: Props): ReactNode {
   const { isDesk } = useAppearance();
   const { dangerFill } = usePalette();
   const { t } = useWords();
   const remove = (): Promise<boolean> => onDelete(trip);
   const { gesture, offset, isMoving } = useSwipeAway(`swipe-${trip.id}`, remove);
 
+  // Were the outer view flattened at rest, iOS would create it mid-swipe and cancel the touch.
   return (
-    <View style={[styles.row, isMoving && styles.clipped]}>
+    <View collapsable={false} style={[styles.row, isMoving && styles.clipped]}>
       {isMoving && (
         <View style={[StyleSheet.absoluteFill, styles.underside, { backgroundColor: dangerFill }]}>
           <LineIcon name="delete" tone="onFill" size={26} />
@@ -41,7 +49,7 @@ export const TripRow = memo(function TripRow({ trip, onOpen, onDelete }: Props):
             style={styles.row}
             accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
             onAccessibilityAction={({ nativeEvent }) =>
-              nativeEvent.actionName === 'delete' && remove()
+              nativeEvent.actionName === 'delete' && onAskToDelete(trip)
             }
             // A drag with a mouse ends in a click.
             onPress={() => !isMoving && onOpen(trip)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/design/AppText';
 import type { IconName } from '@/components/design/icons';
@@ -61,7 +61,8 @@ function Tab({ name, isCurrent }: { name: TabName; isCurrent: boolean }): ReactN
 
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no word for `tab`.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isCurrent}
       testID={`tab-${name.toLowerCase()}`}
       style={isDesk ? [styles.sideTab, highlight] : styles.bottomTab}

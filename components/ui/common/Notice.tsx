@@ -7,6 +7,7 @@ import { Panel } from '@/components/design/Panel';
 import { Row, Stack } from '@/components/design/Stack';
 import { TextButton } from '@/components/design/TextButton';
 import { SPACE } from '@/constants/spacing';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 interface Props {
   tone: 'accent' | 'warning' | 'danger';
@@ -19,6 +20,7 @@ interface Props {
 const TONE_ICONS = { accent: 'info', warning: 'warning', danger: 'failed' } as const;
 
 export function Notice({ tone, text, detail, icon, actions }: Props): ReactNode {
+  useAnnouncement(tone === 'accent' ? undefined : text);
   return (
     <Panel fill={`${tone}Tint`} role={tone === 'danger' ? 'alert' : 'status'} style={styles.panel}>
       <View style={styles.icon}>

@@ -90,7 +90,13 @@ function UndoButton({ onPress }: { onPress(): void }): ReactNode {
 
   return (
     <View ref={focusRef} onTouchEnd={Platform.OS === 'web' ? pressByTouch : undefined}>
-      <TextButton label={t('common.undo')} tone="onToast" onPress={onPress} testID="undo" />
+      <TextButton
+        label={t('common.undo')}
+        tone="onToast"
+        cancelable={false}
+        onPress={onPress}
+        testID="undo"
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/design/AppText';
 import type { FormField } from '@/hooks/use-form-field';
+import { useWords } from '@/hooks/use-words';
 import { tidyNumber, type NumberKind } from '@/lib/input/typed-number';
 import { Field } from './Field';
 import { FormTextBox } from './FormTextBox';
@@ -21,6 +22,7 @@ const UNITS: Record<NumberKind, { symbol: string; side: 'before' | 'after' }> = 
 };
 
 export function NumberField({ field, kind, label, ...box }: Props): ReactNode {
+  const { t } = useWords();
   const { symbol, side } = UNITS[kind];
   const unit = { [side]: <AppText tone="secondary">{symbol}</AppText> };
 
@@ -35,6 +37,7 @@ export function NumberField({ field, kind, label, ...box }: Props): ReactNode {
         field={field}
         aria-label={label}
         inputMode="decimal"
+        inputAccessoryViewButtonLabel={t('common.done')}
         onTidy={tidy}
         {...unit}
         {...box}

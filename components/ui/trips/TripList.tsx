@@ -19,7 +19,7 @@ interface Props {
 
 export function TripList({ trips, header }: Props): ReactNode {
   const navigation = useNavigation();
-  const { remove } = useTripCommands();
+  const { remove, askAndRemove } = useTripCommands();
   const columns = useAppearance().isDesk ? 2 : 1;
   const gutter = useGutter({ isWide: true });
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
@@ -35,6 +35,7 @@ export function TripList({ trips, header }: Props): ReactNode {
 
   const open = ({ id }: Trip): void => navigation.navigate('TripDetail', { id });
   const removeOne = (trip: Trip): Promise<boolean> => remove([trip]);
+  const askAboutOne = (trip: Trip): Promise<boolean> => askAndRemove([trip]);
 
   return (
     <GestureHandlerRootView>
@@ -47,7 +48,7 @@ export function TripList({ trips, header }: Props): ReactNode {
         keyExtractor={(trip) => trip.id}
         renderItem={({ item }) => (
           <View style={[styles.cell, columns > 1 && styles.half]}>
-            <TripRow trip={item} onOpen={open} onDelete={removeOne} />
+            <TripRow trip={item} onOpen={open} onDelete={removeOne} onAskToDelete={askAboutOne} />
           </View>
         )}
         onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}

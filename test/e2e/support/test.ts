@@ -5,6 +5,7 @@ import { Driver } from './driver';
 /** Every test also checks that nothing threw, and that no request left the app's own origin. */
 export const test = base.extend<{ app: Driver }, { site: Site }>({
   site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const site = await serve('dist');
       await provide(site);

@@ -5,7 +5,7 @@ import type { Driver } from './driver';
 type Look = (name: string) => Promise<void>;
 type Leg = (app: Driver, look: Look, settings: object) => Promise<void>;
 
-export const LONGEST_LABEL = 'Coordinación de Mantenimiento Electromecánico Metropolitano.';
+const LONGEST_LABEL = 'Coordinación de Mantenimiento Electromecánico Metropolitano.';
 
 /** Walks through every screen, sheet, toast and empty or error state, and calls `look` at each. */
 export const TOUR: Record<string, Leg> = {
