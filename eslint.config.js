@@ -32,7 +32,11 @@ const ZONES = [
 ];
 
 const HEAVY_IMPORTS = [
-  { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/NAME.' },
+  {
+    name: 'lucide-react-native',
+    message: 'Import lucide-react-native/icons/NAME.',
+    allowTypeImports: true,
+  },
   { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
   { name: 'date-fns/locale', message: 'Import date-fns/locale/NAME.', allowTypeImports: true },
   ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({

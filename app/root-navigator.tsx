@@ -6,9 +6,10 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NavigationBar } from '@/components/ui/common/NavigationBar';
+import { ConfirmContext } from '@/contexts/ConfirmContext';
 import { useAppearance, usePalette } from '@/hooks/use-appearance';
 import { linking } from './linking';
 import type { RootRoutes } from './routes';
@@ -29,6 +30,8 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function RootNavigator(): ReactNode {
   const { scheme, isDesk, reducesMotion } = useAppearance();
   const { page } = usePalette();
+  // A browser's Back changes the page under an open question.
+  const { withdraw } = use(ConfirmContext);
   const theme: Theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -37,7 +40,12 @@ export function RootNavigator(): ReactNode {
 
   // With inline requires, `getComponent` leaves a page's code unread until the page is opened.
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      onStateChange={withdraw}
+    >
       <Stack.Navigator
         layout={({ state, children }) => (
           <WithSidebar tabs={state.routes[0]}>{children}</WithSidebar>

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native';
 import type { TabName } from '@/hooks/use-go-to-tab';
 import type { IsoDate } from '@/lib/allowance/wall-time';
 
@@ -13,12 +13,17 @@ export type PageRoutes = {
   Theme: undefined;
   Language: undefined;
   DayRule: undefined;
-  CompanyRates: undefined;
-  RateTable: { from: IsoDate } | undefined;
+  /** `covering` is a date that a new table should already apply on. */
+  CompanyRates: { covering: IsoDate } | undefined;
+  RateTable: { from?: IsoDate; covering?: IsoDate } | undefined;
   About: undefined;
 };
 
 export type RootRoutes = PageRoutes & { Tabs: NavigatorScreenParams<TabRoutes> };
+
+export interface PageProps<Name extends keyof PageRoutes> {
+  route: RouteProp<RootRoutes, Name>;
+}
 
 /** Parameters go in the query, so the web build can put a file at every path for any static host. */
 export const TAB_PATHS: Record<TabName, string> = {

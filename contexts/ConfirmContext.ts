@@ -13,4 +13,13 @@ export interface Question {
 /** Asks in a dialog, and tells whether the user agreed. */
 export type Confirm = (question: Question) => Promise<boolean>;
 
-export const ConfirmContext = createContext<Confirm>(() => Promise.resolve(false));
+export interface Dialogs {
+  confirm: Confirm;
+  /** Takes back an open question, as if the user had declined. */
+  withdraw(): void;
+}
+
+export const ConfirmContext = createContext<Dialogs>({
+  confirm: () => Promise.resolve(false),
+  withdraw: () => undefined,
+});

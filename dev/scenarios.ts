@@ -25,7 +25,7 @@ function standIns({ trips = sampleTrips(), settings, faults }: Setup): Services 
     [TRIPS_KEY]: typeof trips === 'string' ? trips : JSON.stringify(trips),
     [SETTINGS_KEY]: JSON.stringify({ disclaimerAccepted: true, ...settings }),
   });
-  return { ...deviceServices, tripStore: new MemoryTripStore(disk, faults), draftShelf: undefined };
+  return { ...deviceServices, tripStore: new MemoryTripStore(disk, faults), shelf: undefined };
 }
 
 export const SCENARIOS: Scenario[] = [

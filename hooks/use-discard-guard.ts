@@ -4,22 +4,27 @@ import { Platform } from 'react-native';
 import { useConfirm } from './use-confirm';
 import { useWords } from './use-words';
 
-/** Asks before unsaved changes are left behind. Gives the way to leave without being asked. */
+export function useDiscardQuestion(): (form: 'calculator' | 'table') => Promise<boolean> {
+  const confirm = useConfirm();
+  const { t } = useWords();
+  return (form) =>
+    confirm({
+      title: t('discard.title'),
+      paragraphs: [t(`discard.${form}`)],
+      confirmLabel: t('discard.confirm'),
+      isDestructive: true,
+    });
+}
+
+/** Asks before a table's unsaved changes are left behind. Gives the way to leave without being asked. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const [isLeaving, setLeaving] = useState(false);
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { t } = useWords();
+  const askToDiscard = useDiscardQuestion();
   const isGuarded = hasChanges && !isLeaving;
 
   usePreventRemove(isGuarded, async ({ data }) => {
-    const agreed = await confirm({
-      title: t('rateTable.discardTitle'),
-      paragraphs: [t('rateTable.discardText')],
-      confirmLabel: t('rateTable.discard'),
-      isDestructive: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
+    if (await askToDiscard('table')) navigation.dispatch(data.action);
   });
 
   // Closing or reloading a browser tab gets the browser's own question.

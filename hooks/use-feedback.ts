@@ -28,6 +28,9 @@ const MILLISECONDS = { done: 3_000, failed: 8_000, working: 0 };
 /** Heavy work blocks drawing, so the spinner gets a frame to appear in first. */
 const ONE_FRAME = 20;
 
+/** There is one toast at a time, so a spinner can push this one aside. */
+let undoOffer: { message: Message; until: number } | undefined;
+
 export function useFeedback(): Feedback {
   const { t, withLimits } = useWords();
 
@@ -62,17 +65,25 @@ async function withProgress<Result>(
   try {
     return await task();
   } finally {
-    Toast.hide();
+    // Undo comes back for what is left of its seconds.
+    const left = undoOffer ? undoOffer.until - Date.now() : 0;
+    if (undoOffer && left > 0) show(undoOffer.message, left);
+    else Toast.hide();
   }
 }
 
-function show(message: Message): void {
+function show(
+  message: Message,
+  visibilityTime = message.onUndo ? UNDO_MILLISECONDS : MILLISECONDS[message.kind],
+): void {
+  if (message.kind !== 'working')
+    undoOffer = message.onUndo && { message, until: Date.now() + visibilityTime };
   // The library lifts a toast over the keyboard on iOS only.
   if (Platform.OS === 'android') Keyboard.dismiss();
   Toast.show({
     type: 'message',
     props: message,
     autoHide: message.kind !== 'working',
-    visibilityTime: message.onUndo ? UNDO_MILLISECONDS : MILLISECONDS[message.kind],
+    visibilityTime,
   });
 }

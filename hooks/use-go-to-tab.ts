@@ -11,14 +11,17 @@ export function useGoToTab(): (tab: TabName) => void {
 
   return (tab) => {
     const show = (): void => root?.navigate('Tabs', { screen: tab }, { pop: true });
-    if (Platform.OS !== 'web' || !root?.getRootState()?.index) return show();
+    const hasPages = (): boolean => Boolean(root?.getRootState()?.index);
+    if (!root || Platform.OS !== 'web' || !hasPages()) return show();
 
     // Done in one step, the new tab would overwrite the old in the browser's history, and Back
     // would leave the app.
+    root.dispatch(StackActions.popToTop());
+    // A page with unsaved changes has stayed, to ask. It needs the whole move to ask about.
+    if (hasPages()) return show();
     const stopListening = root.addListener('state', () => {
       stopListening();
       queueMicrotask(show);
     });
-    root.dispatch(StackActions.popToTop());
   };
 }

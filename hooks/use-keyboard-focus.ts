@@ -6,6 +6,6 @@ export function usePageFocus(_title: string): Ref<View> {
   return null;
 }
 
-export function useBorrowedFocus(): Ref<View> {
+export function useBorrowedFocus(_isWanted = true): Ref<View> {
   return null;
 }

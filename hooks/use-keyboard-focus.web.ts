@@ -48,15 +48,16 @@ export function usePageFocus(title: string): Ref<HTMLElement> {
   return page;
 }
 
-/** Where the focus starts inside a sheet or a toast: the first of these that it holds. */
-const STARTING_POINTS = ['input', '[aria-checked="true"]', '[role="button"]'];
+/** Where the focus starts inside a sheet, a toast or a new row: the first of these that it holds. */
+const STARTING_POINTS = ['[role="combobox"]', '[aria-checked="true"]', 'input, [role="button"]'];
 
 /** Takes the focus while the component is mounted, then hands it back. */
-export function useBorrowedFocus(): Ref<HTMLElement> {
+export function useBorrowedFocus(isWanted = true): Ref<HTMLElement> {
   const borrower = useRef<HTMLElement>(null);
   const [lender] = useState(() => document.activeElement as HTMLElement);
 
   useEffect(() => {
+    if (!isWanted) return undefined;
     const starts = STARTING_POINTS.map((start) =>
       borrower.current?.querySelector<HTMLElement>(start),
     );
@@ -70,7 +71,7 @@ export function useBorrowedFocus(): Ref<HTMLElement> {
         }
       });
     };
-  }, [lender]);
+  }, [lender, isWanted]);
 
   return borrower;
 }

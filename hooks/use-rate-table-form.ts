@@ -12,19 +12,21 @@ import {
 import { readDate } from '@/lib/input/typed-moment';
 import { rateInForce, type CompanyTable, type RateBook } from '@/lib/rates/rate-book';
 import { useWholeFormValidation } from './use-form-field';
-import { useToday } from './use-today';
 
 export type TableForm = UseFormReturn<RateTableForm, unknown, CompanyTable>;
 
 /** The form of a company table: the one given, or a new one that starts from the rates in force. */
-export function useRateTableForm(book: RateBook, table?: CompanyTable): TableForm {
-  const today = useToday();
-  const rates = table ? writeRates((code) => table.rates[code]) : ratesOn(book, today);
+export function useRateTableForm(
+  book: RateBook,
+  opensOn: IsoDate,
+  table?: CompanyTable,
+): TableForm {
+  const rates = table ? writeRates((code) => table.rates[code]) : ratesOn(book, opensOn);
   const takenDates = book.company
     .map(({ effectiveDate }) => effectiveDate)
     .filter((date) => date !== table?.effectiveDate);
 
-  const startDate = formatDate(table?.effectiveDate ?? today);
+  const startDate = formatDate(opensOn);
   const form = useForm<RateTableForm, unknown, CompanyTable>({
     resolver: zodResolver(tableFromForm(takenDates)),
     defaultValues: { startDate, rates, mode: fittingMode(rates), percent: '' },

@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useRef, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 export interface SheetControl {
@@ -13,6 +14,10 @@ export interface SheetControl {
 export function useSheet(): SheetControl {
   const [isOpen, setOpen] = useState(false);
   const waiting = useRef<() => void>(undefined);
+
+  // A browser's Back changes the page under an open sheet.
+  const page = use(NavigationContext);
+  useEffect(() => page?.addListener('blur', () => setOpen(false)), [page]);
 
   return {
     isOpen,

@@ -27,7 +27,7 @@ export function useTripCommands(): TripCommands {
 
   const undo = (): void => {
     undoDelete().then(
-      (wasInTime) => wasInTime && tell(t('trips.undone')),
+      (count) => count > 0 && tell(t('trips.undone', { count })),
       (error: unknown) => fail('undo', error, undo),
     );
   };

@@ -28,10 +28,10 @@ export interface Files {
   clearCache(): Promise<void>;
 }
 
-/** Holds the unsaved form across a reload of the page. */
-export interface DraftShelf {
+/** Holds the unsaved form and the filters across a reload of the page. */
+export interface Shelf {
   take(): unknown;
-  put(draft: unknown): void;
+  put(view: unknown): void;
 }
 
 /** All that Legua needs from the outside world. An entry point hands it to the root component. */
@@ -40,7 +40,7 @@ export interface Services {
   /** Not yet validated. */
   rateTable: unknown;
   files: Files;
-  draftShelf?: DraftShelf;
+  shelf?: Shelf;
   appVersion: string;
   now(): Date;
   newId(): string;

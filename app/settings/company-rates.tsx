@@ -6,8 +6,9 @@ import { BundledRates } from '@/components/ui/settings/BundledRates';
 import { CompanyTables } from '@/components/ui/settings/CompanyTables';
 import { useAppState } from '@/hooks/use-app-state';
 import { useWords } from '@/hooks/use-words';
+import type { PageProps } from '../routes';
 
-export function CompanyRatesScreen(): ReactNode {
+export function CompanyRatesScreen({ route }: PageProps<'CompanyRates'>): ReactNode {
   const tables = useAppState((state) => state.settings.companyRates);
   const bundled = useAppState((state) => state.bundledTable);
   const { t } = useWords();
@@ -15,7 +16,7 @@ export function CompanyRatesScreen(): ReactNode {
   return (
     <Page isWide title={t('rates.title')}>
       <Columns>
-        <CompanyTables tables={tables} />
+        <CompanyTables tables={tables} covering={route.params?.covering} />
         {bundled ? <BundledRates table={bundled} /> : <RatesUnavailable />}
       </Columns>
     </Page>

@@ -11,7 +11,7 @@ export function DayRuleScreen(): ReactNode {
 
   return (
     <ChoicePage
-      title={t('settings.rule')}
+      title={t('estimate.rule')}
       lead={t('settings.ruleLead')}
       choices={DAY_RULES.map((value) => ({
         value,

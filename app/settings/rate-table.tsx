@@ -1,17 +1,17 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactNode } from 'react';
 import { Page } from '@/components/ui/common/Page';
 import { RatesUnavailable } from '@/components/ui/common/RatesUnavailable';
 import { RateTableEditor } from '@/components/ui/settings/RateTableEditor';
 import { useRateBook } from '@/hooks/use-rate-book';
+import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
-import type { RootRoutes } from '../routes';
+import { isIsoDate } from '@/lib/allowance/wall-time';
+import type { PageProps } from '../routes';
 
-export function RateTableScreen({
-  route,
-}: NativeStackScreenProps<RootRoutes, 'RateTable'>): ReactNode {
+export function RateTableScreen({ route }: PageProps<'RateTable'>): ReactNode {
   // The rates as they were on opening: a save, here or in another tab, must not disturb the form.
   const [book] = useState(useRateBook());
+  const today = useToday();
   const { t } = useWords();
 
   if (!book) {
@@ -22,5 +22,8 @@ export function RateTableScreen({
     );
   }
   const table = book.company.find(({ effectiveDate }) => effectiveDate === route.params?.from);
-  return <RateTableEditor book={book} table={table} />;
+  const covering = route.params?.covering ?? '';
+  const startDate =
+    table?.effectiveDate ?? (isIsoDate(covering) && covering < today ? covering : today);
+  return <RateTableEditor book={book} table={table} opensOn={startDate} />;
 }

@@ -31,8 +31,9 @@ export function CalculatorScreen(): ReactNode {
 
 function Calculator(): ReactNode {
   const form = useTripForm();
-  const { isValid } = useFormState({ control: form.control });
+  const { isValid, defaultValues } = useFormState({ control: form.control });
   const hasRates = useAppState((state) => state.bundledTable !== undefined);
+  const isFromOldTrip = useAppState((state) => state.draft.setAside !== undefined);
   const { rememberKmRate } = useActions();
   const { attempt } = useFeedback();
   const { isDesk, hasLargeText } = useAppearance();
@@ -46,8 +47,11 @@ function Calculator(): ReactNode {
 
     Keyboard.dismiss();
     navigation.navigate('Result');
+
+    // The rate that an old trip came with is not today's.
     const { distance } = plan;
-    if (distance) void attempt('settings', () => rememberKmRate(distance.rateArs));
+    const isOldRate = isFromOldTrip && form.getValues('kmRate') === defaultValues?.kmRate;
+    if (distance && !isOldRate) void attempt('settings', () => rememberKmRate(distance.rateArs));
   }
 
   const outcome = (

@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
     {
       page: 'DayRule',
       icon: 'clock',
-      title: t('settings.rule'),
+      title: t('estimate.rule'),
       text: t(`rules.${partialRule}.name`),
     },
   ];

@@ -11,6 +11,7 @@ import { useDraftPricing, useDraftQuote } from '@/hooks/use-draft-quote';
 import { useWords } from '@/hooks/use-words';
 import type { ProvinceCode } from '@/lib/rates/provinces';
 import { compareProvinces } from '@/lib/trips/comparison';
+import { isTour } from '@/lib/trips/trip';
 
 export function CompareScreen(): ReactNode {
   const quote = useDraftQuote();
@@ -19,7 +20,7 @@ export function CompareScreen(): ReactNode {
   const { feel } = useServices();
   const navigation = useNavigation();
   const { t } = useWords();
-  if (!quote || !price) return <NoEstimate title={t('compare.title')} />;
+  if (!quote || !price || isTour(quote)) return <NoEstimate title={t('compare.title')} />;
 
   function choose(code: ProvinceCode): void {
     feel('choice');

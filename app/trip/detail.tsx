@@ -1,5 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActionButton } from '@/components/design/ActionButton';
 import { Split } from '@/components/design/Split';
 import { BlankSlate } from '@/components/ui/common/BlankSlate';
@@ -9,32 +8,45 @@ import { Page } from '@/components/ui/common/Page';
 import { EstimatePage } from '@/components/ui/estimate/EstimatePage';
 import { RecalculateBanner } from '@/components/ui/estimate/RecalculateBanner';
 import { useActions, useAppState } from '@/hooks/use-app-state';
+import { useDiscardQuestion } from '@/hooks/use-discard-guard';
 import { useGoToTab } from '@/hooks/use-go-to-tab';
 import { useTripCommands } from '@/hooks/use-trip-commands';
 import { useWords } from '@/hooks/use-words';
 import type { Trip } from '@/lib/trips/trip';
-import type { RootRoutes } from '../routes';
+import type { PageProps } from '../routes';
 
-export function TripDetailScreen({
-  route,
-}: NativeStackScreenProps<RootRoutes, 'TripDetail'>): ReactNode {
-  const trip = useAppState((state) => state.trips.find(({ id }) => id === route.params?.id));
-  return trip ? <TripDetail trip={trip} /> : <MissingTrip />;
+export function TripDetailScreen({ route }: PageProps<'TripDetail'>): ReactNode {
+  const saved = useAppState((state) => state.trips.find(({ id }) => id === route.params?.id));
+  // A trip deleted from here stays in view while the page is on its way out.
+  const [leaving, setLeaving] = useState<Trip>();
+  const { askAndRemove } = useTripCommands();
+  const goToTab = useGoToTab();
+
+  async function remove(trip: Trip): Promise<void> {
+    setLeaving(trip);
+    if (await askAndRemove([trip])) goToTab('Trips');
+    else setLeaving(undefined);
+  }
+
+  const shown = saved ?? leaving;
+  return shown ? <TripDetail trip={shown} onDelete={() => remove(shown)} /> : <MissingTrip />;
 }
 
-function TripDetail({ trip }: { trip: Trip }): ReactNode {
+function TripDetail({ trip, onDelete }: { trip: Trip; onDelete(): void }): ReactNode {
+  const draft = useAppState((state) => state.draft);
+  const askToDiscard = useDiscardQuestion();
   const { startEdit, startRepeat } = useActions();
-  const { askAndRemove } = useTripCommands();
   const goToTab = useGoToTab();
   const { t } = useWords();
 
-  function openInCalculator(start: (trip: Trip) => void): void {
-    start(trip);
+  async function openInCalculator(start: (trip: Trip) => void): Promise<void> {
+    const hasUnsavedWork = draft.setAside && draft.isTouched;
+    const isResumed = hasUnsavedWork && start === startEdit && draft.editing?.id === trip.id;
+    if (!isResumed) {
+      if (hasUnsavedWork && !(await askToDiscard('calculator'))) return;
+      start(trip);
+    }
     goToTab('Calculator');
-  }
-
-  async function remove(): Promise<void> {
-    if (await askAndRemove([trip])) goToTab('Trips');
   }
 
   return (
@@ -46,7 +58,7 @@ function TripDetail({ trip }: { trip: Trip }): ReactNode {
           icon="delete"
           title={t('detail.delete')}
           isDestructive
-          onPress={remove}
+          onPress={onDelete}
           testID="delete"
         />
       }

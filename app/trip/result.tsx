@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 import { ActionButton } from '@/components/design/ActionButton';
 import { Split } from '@/components/design/Split';
 import { Stack } from '@/components/design/Stack';
@@ -11,41 +10,32 @@ import { OverlapNotice } from '@/components/ui/estimate/OverlapNotice';
 import { StaleRatesLine } from '@/components/ui/estimate/StaleRatesLine';
 import { SubmitContext } from '@/components/ui/forms/Form';
 import { LabelField } from '@/components/ui/forms/LabelField';
-import { useActions, useAppState, useServices } from '@/hooks/use-app-state';
+import { useActions, useAppState } from '@/hooks/use-app-state';
 import { useDraftQuote } from '@/hooks/use-draft-quote';
-import { useFeedback } from '@/hooks/use-feedback';
 import { useProblemText } from '@/hooks/use-form-field';
 import { useGoToTab } from '@/hooks/use-go-to-tab';
+import { useSaveDraft } from '@/hooks/use-save-draft';
 import { useWords } from '@/hooks/use-words';
 import { readLabel } from '@/lib/input/plan-from-form';
-import { isTour, type Quote } from '@/lib/trips/trip';
+import { isTour } from '@/lib/trips/trip';
 
 export function ResultScreen(): ReactNode {
-  // Saving empties the draft, while the page is still on its way out.
-  const [beingSaved, setBeingSaved] = useState<Quote>();
+  const { save, beingSaved } = useSaveDraft();
   const live = useDraftQuote();
   const quote = beingSaved ?? live;
-
+  const isEdit = useAppState((state) => Boolean(state.draft.editing));
   const label = useAppState((state) => state.draft.form.label);
   const labelError = useProblemText(readLabel(label).problem, true);
-  const { fillDraft, saveDraft } = useActions();
-  const { tell, attempt } = useFeedback();
-  const { feel } = useServices();
+  const { fillDraft } = useActions();
   const navigation = useNavigation();
   const goToTab = useGoToTab();
   const { t } = useWords();
 
-  async function save(): Promise<void> {
-    if (!quote || beingSaved || labelError) return;
-    Keyboard.dismiss();
-    setBeingSaved(quote);
-    if (!(await attempt('save', () => saveDraft(quote)))) return setBeingSaved(undefined);
-    feel('success');
-    tell(t('result.saved'));
-    goToTab('Trips');
-  }
-
   if (!quote) return <NoEstimate title={t('result.title')} />;
+  const submit = (): void => {
+    if (!labelError) void save(quote);
+  };
+
   return (
     <EstimatePage
       title={t('result.title')}
@@ -70,9 +60,9 @@ export function ResultScreen(): ReactNode {
             testID="edit"
           />
           <ActionButton
-            label={t('common.save')}
+            label={t(isEdit ? 'result.saveChanges' : 'common.save')}
             disabled={Boolean(labelError)}
-            onPress={save}
+            onPress={submit}
             testID="save"
           />
         </Split>
@@ -80,7 +70,7 @@ export function ResultScreen(): ReactNode {
     >
       <Stack>
         <StaleRatesLine quote={quote} />
-        <SubmitContext value={save}>
+        <SubmitContext value={submit}>
           <LabelField
             field={{
               value: label,

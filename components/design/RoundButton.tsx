@@ -14,6 +14,7 @@ interface Props {
   onPress(): void;
   /** `plain` has no disc. */
   tone?: IconDiscProps['tone'] | 'plain';
+  ignoresSecondTap?: boolean;
   tabIndex?: -1;
   testID?: string;
 }

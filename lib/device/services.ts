@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import rateTable from '@/lib/rates/bundled-table.json';
 import type { Services } from '@/lib/services';
 import { asyncTripStore } from './async-trip-store';
-import { draftShelf } from './draft-shelf';
+import { shelf } from './shelf';
 import { files } from './files';
 import { feel } from './haptics';
 import { newId } from './ids';
@@ -13,7 +13,7 @@ export const deviceServices: Services = {
   tripStore: asyncTripStore,
   rateTable,
   files,
-  draftShelf,
+  shelf,
   appVersion: Constants.expoConfig?.version ?? '',
   now: () => new Date(),
   newId,

@@ -3,6 +3,7 @@ import { RANGES, type Totals } from '@/lib/allowance/estimate';
 import { PROVINCES } from '@/lib/rates/provinces';
 import type { TripFilter } from '@/lib/trips/filter';
 import type { ReportRow } from '@/lib/trips/report';
+import { unique } from '@/lib/utils/lists';
 import { monthName } from './calendar-words';
 import { dotted, formatPesos } from './format';
 import type { Entry } from './trip-words';
@@ -15,7 +16,7 @@ export function scopeName(filter: TripFilter, { t, language }: Words): string {
     search && `“${search}”`,
     filter.label !== undefined && (filter.label || t('trips.noLabel')),
     filter.month && monthName(filter.month, language),
-    filter.provinceCode && PROVINCES[filter.provinceCode].name,
+    ...unique([filter.provinceCode, filter.through]).map((code) => code && PROVINCES[code].name),
     filter.withExtras && t('estimate.extras'),
   );
 }

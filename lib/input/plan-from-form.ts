@@ -8,7 +8,7 @@ import type { Plan, Stop } from '@/lib/trips/trip';
 import { unique } from '@/lib/utils/lists';
 import { oneLine } from '@/lib/utils/text';
 import { takeInto, type Reading, type Take } from './reading';
-import { tripFormSchema, type TripForm } from './trip-form';
+import { optionsInUse, tripFormSchema, type TripForm } from './trip-form';
 import { readDate, readMoment, readTime } from './typed-moment';
 import { readNumber } from './typed-number';
 
@@ -39,6 +39,12 @@ type Part = Exclude<keyof TripForm, 'provided' | 'distanceMode'>;
 export function unsettledParts(form: TripForm): Part[] {
   const issues = planFromForm.safeParse(form).error?.issues ?? [];
   return unique(issues.map((issue) => issue.path[0] as Part));
+}
+
+export function hasUnsettledOption(form: TripForm): boolean {
+  if (optionsInUse(form).length === 0 && !form.kmRate) return false;
+  const basics: Part[] = ['departure', 'return', 'provinceCode', 'label'];
+  return unsettledParts(form).some((part) => !basics.includes(part));
 }
 
 export function readLabel(text: string): Reading<string | null> {

@@ -19,6 +19,8 @@ const UNFINISHED: readonly InputProblem[] = [
   'provinceMissing',
   'nameMissing',
   'numberMissing',
+  // `18.5` is on its way to `18.500`.
+  'pesosDecimals',
 ];
 
 /** True of a field that is merely not filled in yet: no error until the user leaves it. */

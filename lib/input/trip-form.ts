@@ -60,17 +60,19 @@ export function formFor(plan: Plan): TripForm {
 
 export function hasBegun(form: TripForm): boolean {
   const texts = [...Object.values(form.departure), ...Object.values(form.return), form.label];
-  return texts.some(Boolean) || form.provinceCode !== null || usesOptions(form);
+  return texts.some(Boolean) || form.provinceCode !== null || optionsInUse(form).length > 0;
 }
 
-export function usesOptions(form: TripForm): boolean {
-  return (
-    form.stops.length > 0 ||
-    form.provided !== 'none' ||
-    form.kilometres !== '' ||
-    form.distanceMode === 'only' ||
-    form.otherCosts.length > 0
-  );
+type Option = 'stops' | 'provided' | 'kilometres' | 'otherCosts';
+
+export function optionsInUse(form: TripForm): Option[] {
+  const isUsed: Record<Option, boolean> = {
+    stops: form.stops.length > 0,
+    provided: form.provided !== 'none',
+    kilometres: form.kilometres !== '' || form.distanceMode === 'only',
+    otherCosts: form.otherCosts.length > 0,
+  };
+  return (Object.keys(isUsed) as Option[]).filter((option) => isUsed[option]);
 }
 
 /** Where the return and the stops go when the departure moves and the trip keeps its shape. */

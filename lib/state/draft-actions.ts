@@ -25,12 +25,11 @@ export function draftActions({ store, vault, services }: Workbench): DraftAction
       draft,
       draftRevision: restartsForm ? draftRevision + 1 : draftRevision,
     }));
-    services.draftShelf?.put(draft);
   }
 
   function draftWith(fields: Partial<TripForm>): Draft {
     const { draft } = store.getState();
-    return { ...draft, form: { ...draft.form, ...fields } };
+    return { ...draft, form: { ...draft.form, ...fields }, isTouched: true };
   }
 
   function startFrom(trip: Trip, mode: Pick<Draft, 'editing' | 'isRepeat'>): void {

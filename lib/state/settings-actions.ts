@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/lib/allowance/wall-time';
+import { PROVINCE_CODES } from '@/lib/rates/provinces';
 import type { CompanyTable } from '@/lib/rates/rate-book';
 import { reasonOf, Refusal } from '@/lib/refusal';
 import type { Records } from '@/lib/storage/record-list';
@@ -13,8 +14,8 @@ export interface SettingsActions {
   rememberKmRate(kmRateArs: number): Promise<void>;
   /** Lets the user in whatever storage does. */
   acceptDisclaimer(): Promise<void>;
-  /** `replacing` is the start date that the table had when it was opened. */
-  saveCompanyTable(table: CompanyTable, replacing?: IsoDate): Promise<void>;
+  /** `opened` is the table as it was before the user edited it. */
+  saveCompanyTable(table: CompanyTable, opened?: CompanyTable): Promise<void>;
   deleteCompanyTable(effectiveDate: IsoDate): Promise<void>;
 }
 
@@ -62,19 +63,37 @@ export function settingsActions({ store, vault, services }: Workbench): Settings
         if (reasonOf(error) !== 'unreadable') throw error;
       }),
 
-    saveCompanyTable: (table, replacing) =>
+    saveCompanyTable: (table, opened) =>
       changeTables((tables) => {
         const now = services.now();
         const stored = tableList.index(tables);
-        if (table.effectiveDate !== replacing && stored.has(table.effectiveDate)) {
+        if (table.effectiveDate !== opened?.effectiveDate && stored.has(table.effectiveDate)) {
           throw new Refusal('dateTaken');
         }
-        return replacing && stored.has(replacing)
-          ? tableList.update(tables, [replacing], now, () => table)
+        return opened && stored.has(opened.effectiveDate)
+          ? tableList.update(tables, [opened.effectiveDate], now, (current) =>
+              withChanges(current, opened, table),
+            )
           : [...tables, { ...table, updatedAt: now.toISOString() }];
       }),
 
     deleteCompanyTable: (effectiveDate) =>
       changeTables((tables) => tableList.remove(tables, [effectiveDate]).records),
   };
+}
+
+/** Applies only the amounts that the user changed, so that another tab's changes stay. */
+function withChanges(
+  current: CompanyTable,
+  opened: CompanyTable,
+  edited: CompanyTable,
+): CompanyTable {
+  const rates = { ...current.rates };
+  for (const code of PROVINCE_CODES) {
+    const amount = edited.rates[code];
+    if (amount === opened.rates[code]) continue;
+    if (amount) rates[code] = amount;
+    else delete rates[code];
+  }
+  return { effectiveDate: edited.effectiveDate, rates };
 }

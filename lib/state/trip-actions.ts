@@ -14,8 +14,8 @@ export interface TripActions {
   clearFilter(): void;
   /** Gives the number of trips that Undo would now bring back. */
   deleteTrips(ids: readonly string[]): Promise<number>;
-  /** Tells whether there was still anything to undo. */
-  undoDelete(): Promise<boolean>;
+  /** Gives the number of trips brought back. */
+  undoDelete(): Promise<number>;
   deleteAllTrips(): Promise<void>;
   recalculateTrips(ids: readonly string[], book: RateBook): Promise<void>;
 }
@@ -48,13 +48,13 @@ export function tripActions({ store, vault, services }: Workbench): TripActions 
 
     async undoDelete() {
       const deletions = undoable();
-      if (deletions.length === 0) return false;
+      if (deletions.length === 0) return 0;
       store.setState({ undo: undefined });
       try {
         await vault.change(({ trips }) => ({
           trips: deletions.reduce((records, removed) => tripList.putBack(records, removed), trips),
         }));
-        return true;
+        return deletions.flat().length;
       } catch (error) {
         // These are the only copies left, so the user gets another chance.
         offerUndo([...undoable(), ...deletions]);

@@ -1,5 +1,5 @@
 import type { z } from 'zod/v3';
-import { isObject } from '@/lib/utils/json';
+import { isObject, isSameJson } from '@/lib/utils/json';
 import { memoise } from '@/lib/utils/memoise';
 
 /** A stored list as it is: valid records, and whatever else stands among them. */
@@ -60,9 +60,12 @@ export class RecordList<Item extends { updatedAt?: string }> {
     const chosen = this.choose(records, keys);
     return records.map((record) => {
       if (!this.isValid(record) || !chosen.has(record)) return record;
+      const edited = this.overlay(record, { ...edit(record), updatedAt: record.updatedAt });
+      // A new date on an unchanged record would win a restore over a real change made elsewhere.
+      if (isSameJson(edited, record)) return record;
       // A clock that was set back must not make a change look older than what it replaces.
       const updatedAt = new Date(Math.max(now.getTime(), changedAt(record) + 1)).toISOString();
-      return this.overlay(record, { ...edit(record), updatedAt });
+      return { ...edited, updatedAt };
     });
   }
 

@@ -1,23 +1,37 @@
+import { z } from 'zod/v3';
 import { extrasOf } from '@/lib/allowance/estimate';
 import { monthOf } from '@/lib/allowance/wall-time';
-import { PROVINCE_CODES, searchProvinces, type ProvinceCode } from '@/lib/rates/provinces';
+import {
+  PROVINCE_CODES,
+  provinceCodeSchema,
+  searchProvinces,
+  type ProvinceCode,
+} from '@/lib/rates/provinces';
 import { groupBy, unique } from '@/lib/utils/lists';
 import { fold } from '@/lib/utils/text';
 import { foldedLabelOf, labelKeyOf } from './labels';
 import { routeOf, type Trip } from './trip';
 
 /** A trip is shown when it meets every part that is set. */
-export interface TripFilter {
-  /** Looked for in labels and in provinces. */
-  search?: string;
-  /** Any stop counts. */
-  provinceCode?: ProvinceCode;
-  /** Of the departure, as `2026-03`. */
-  month?: string;
-  /** One whole label; `null` picks the trips without any. */
-  label?: string | null;
-  withExtras?: boolean;
-}
+export const tripFilterSchema = z
+  .object({
+    /** Looked for in labels and in provinces. */
+    search: z.string(),
+    /** Any stop counts. */
+    provinceCode: provinceCodeSchema,
+    /** Of the departure, as `2026-03`. */
+    month: z.string(),
+
+    // The rest are set by the report's rows.
+    /** One whole label; `null` picks the trips without any. */
+    label: z.string().nullable(),
+    /** A province to visit besides `provinceCode`. */
+    through: provinceCodeSchema,
+    withExtras: z.boolean(),
+  })
+  .partial();
+
+export type TripFilter = z.infer<typeof tripFilterSchema>;
 
 /** The parts that are chosen from a list. */
 export type ListedPart = 'provinceCode' | 'month';
@@ -48,10 +62,11 @@ function byName(a: ProvinceCode, b: ProvinceCode): number {
   return PROVINCE_CODES.indexOf(a) - PROVINCE_CODES.indexOf(b);
 }
 
-function testsOf({ search, provinceCode, month, label, withExtras }: TripFilter): Test[] {
+function testsOf({ search, provinceCode, month, label, through, withExtras }: TripFilter): Test[] {
   const tests: Test[] = [];
   if (month) tests.push((trip) => monthOf(trip.departureAt) === month);
   if (provinceCode) tests.push(visits([provinceCode]));
+  if (through) tests.push(visits([through]));
   if (withExtras) tests.push((trip) => extrasOf(trip) > 0);
   if (label !== undefined) tests.push(hasLabel(label));
   if (search?.trim()) tests.push(mentions(search));

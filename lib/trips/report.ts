@@ -66,7 +66,7 @@ function provinceShares(trip: Trip): Share[] {
     .filter(({ provinceCode }) => provinceCode !== first)
     .map(({ provinceCode, amountArs }) => ({
       key: provinceCode,
-      filter: { provinceCode },
+      filter: { through: provinceCode },
       standardArs: amountArs,
     }));
 
@@ -74,5 +74,5 @@ function provinceShares(trip: Trip): Share[] {
   if (extras > 0) shares.push({ key: 'extras', filter: { withExtras: true }, standardArs: extras });
 
   const rest = trip.standardArs - sumOf(shares, (share) => share.standardArs);
-  return [{ key: first, filter: { provinceCode: first }, standardArs: rest }, ...shares];
+  return [{ key: first, filter: { through: first }, standardArs: rest }, ...shares];
 }

@@ -41,6 +41,8 @@ test('a trip is entered, saved, deleted and brought back by keyboard alone', asy
   await expect(app.id('province-field')).toHaveText('Córdoba');
 
   await choose(app.id('more-options'), 'Space');
+  await choose(app.id('add-stops'));
+  await expect(app.id('stop-1-province')).toBeFocused();
   await choose(app.id('provided-meals'), 'ArrowLeft');
   await expect(app.id('provided-none')).toBeFocused();
   await choose(app.id('kilometres'));
@@ -126,6 +128,54 @@ test('Back after saving leads to the Calculator, not out of the app', async ({ a
   await page.goBack();
   await expect(app.id('departure-date')).toBeVisible();
   await expect(app.id('departure-date')).toHaveValue('');
+});
+
+test('Back closes an open sheet or question, and a reload keeps the search', async ({
+  app,
+  page,
+}) => {
+  await app.open({ trips: sampleTrips() }, '/trips');
+  await app.id('trips-search').fill('camion');
+  for (const steps of [
+    ['tab-calculator', 'province-field'],
+    ['trip-row', 'delete'],
+  ]) {
+    await app.press(...steps);
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await page.reload();
+  await expect(app.text('2 de 7 viajes')).toBeVisible();
+});
+
+test('a double click on a bin does not also delete the trip that slides under it', async ({
+  app,
+  page,
+}) => {
+  await app.open({ trips: sampleTrips() }, '/trips');
+  await app.id('trip-delete').first().hover();
+  // Frozen, so that a slow machine cannot turn one double click into two clicks.
+  await page.evaluate(() => void (performance.now = () => 0));
+  await app.press('trip-delete');
+  await expect(app.text('6 viajes')).toBeVisible();
+  await app.press('trip-delete', 'undo');
+  await expect(app.id('toast-done')).toHaveText('Viaje recuperado');
+});
+
+test('a click lands although it leaves an unfinished field', async ({ app }) => {
+  await app.open();
+  await app.id('departure-time').focus();
+  await app.id('province-field').click({ delay: 80, position: { x: 80, y: 6 } });
+  await expect(app.id('province-search')).toBeFocused();
+});
+
+test('a move to another tab that was called off does not happen later', async ({ app }) => {
+  await app.open({}, '/settings/rates/table');
+  await app.id('rate-sur').fill('70000');
+  await app.press('tab-trips', 'dialog-cancel', 'table-save', 'table-row');
+  await app.id('rate-sur').fill('80000');
+  await app.press('tab-calculator', 'dialog-confirm');
+  await expect(app.id('calculate')).toBeVisible();
 });
 
 test('with no share sheet, sharing copies the text and says so', async ({ app, page, context }) => {

@@ -69,6 +69,30 @@ test('old rates get one line, which leads to a raise and can be dismissed for it
   await expect(app.id('stale-rates')).toHaveCount(0);
 });
 
+test('trying out the ways to fill a table loses and compounds nothing', async ({ app }) => {
+  await app.open(AT_40_000, '/settings/rates');
+  await app.press('table-row', 'fill-all');
+  await app.id('rate-all').fill('5');
+  await app.id('rate-all').clear();
+  await app.press('fill-raise');
+  await app.id('rate-percent').fill('12.500');
+  await app.press('fill-province');
+  await app.id('rate-percent').fill('10');
+  await app.press('fill-province', 'fill-raise');
+  await app.id('rate-percent').fill('12');
+  await app.id('table-date').fill('1/6/26');
+  await app.button('Guardar como tabla nueva').click();
+  await expect(app.id('table-row')).toContainText(['01/06/2026$ 44.800', '01/01/2026$ 40.000']);
+});
+
+test('a table added for a past trip starts in time to cover it', async ({ app, page }) => {
+  await page.clock.setFixedTime('2027-03-01T12:00:00Z');
+  await app.open(AT_40_000);
+  await app.calculate({ from: '10/12/2026 08:00', to: '12/12/2026 22:00' });
+  await app.press('stale-rates', 'table-add');
+  await expect(app.id('table-date')).toHaveValue('10/12/2026');
+});
+
 test('the browser’s Back asks before a half-typed table is lost', async ({ app, page }) => {
   await app.open({}, '/settings/rates');
   await app.press('table-add');
@@ -87,7 +111,7 @@ test('a tour is priced by stop, reads the same after a reload, and is found by a
   await app.press('more-options');
   await app.addStop(1, 'AR-M', '10/03/2026');
   await app.addStop(2, 'AR-Q', '12/03/2026');
-  await expect(page.getByRole('alert')).toContainText('queda fuera del viaje');
+  await expect(page.getByRole('alert')).toContainText('antes del regreso');
   await app.id('return-date').fill('13/03/2026');
   await app.press('calculate');
   await expect(app.id('total-standard')).toHaveText(SHIPPED.tour);

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
-import { pickedFile, storedSettings, storedTrips } from '../fakes/services';
+import { pickedFile, startApp, storedSettings, storedTrips } from '../fakes/services';
 import { NEWER_TABLE } from '../fixtures/rate-table';
-import { aTrip, TOUR } from '../fixtures/trips';
+import { aQuote, aTrip, EXTRAS, TOUR } from '../fixtures/trips';
 import {
   calculate,
   chooseFromMenu,
@@ -99,6 +99,54 @@ test('edit mode shows a banner, and after Cancel the next estimate is a new trip
   await pressNamed('Cancel');
   await calculate();
   await press('save');
+  expect(rowCount()).toBe(2);
+});
+
+test('an edit in progress is resumed, and follows a recalculation made meanwhile', async () => {
+  const { disk } = await launch({ trips: [aTrip()], rateTable: NEWER_TABLE });
+  await press('tab-trips', 'trip-row', 'edit');
+  await type('label-input', 'typed');
+  await press('tab-trips', 'trip-row', 'repeat');
+  expectText('The Calculator holds a trip with unsaved changes.');
+  await press('dialog-cancel');
+  await pressNamed('Recalculate with current rates');
+  await press('dialog-confirm', 'edit', 'calculate', 'save');
+  expect(storedTrips(disk)).toMatchObject([{ label: 'typed', standardArs: 150_000 }]);
+});
+
+test('saving asks before it replaces an edit made elsewhere', async () => {
+  const { disk } = await launch({ trips: [aTrip()] });
+  await press('tab-trips', 'trip-row', 'edit', 'calculate');
+  const elsewhere = await startApp({ disk });
+  elsewhere.startEdit(aTrip());
+  await act(() => elsewhere.saveDraft(aQuote({ to: '03-14 22:00' })));
+  await press('save', 'dialog-cancel');
+  expect(storedTrips(disk)).toMatchObject([{ standardArs: 200_000 }]);
+});
+
+test('an old trip’s rate per km is not remembered over today’s', async () => {
+  const { disk } = await launch({ trips: [aTrip(0, EXTRAS)], settings: { kmRateArs: 120 } });
+  await press('tab-trips', 'trip-row', 'edit', 'calculate', 'edit');
+  expect(storedSettings(disk).kmRateArs).toBe(120);
+  await type('km-rate', '130');
+  await press('calculate');
+  expect(storedSettings(disk).kmRateArs).toBe(130);
+});
+
+test('More options names what is in use, and opens to show an error', async () => {
+  await launch({ trips: [aTrip(0, TOUR)] });
+  await press('tab-trips', 'trip-row', 'edit', 'more-options');
+  expectText('In use: stops');
+  expect(screen.queryByTestId('stop-1-date')).toBeNull();
+  await pick('return', '03-11 19:00');
+  expectText('A stop must start before the return');
+});
+
+test('Undo outlasts an export made in its 5 seconds', async () => {
+  await launch({ trips: [aTrip(0), aTrip(1)] });
+  await press('tab-trips', 'trip-row', 'delete', 'dialog-confirm');
+  await chooseFromMenu('export', 'export-csv');
+  await press('undo');
   expect(rowCount()).toBe(2);
 });
 

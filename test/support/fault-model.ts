@@ -91,16 +91,18 @@ export const ACTIONS = {
     const ids = app.state().trips.map((trip) => trip.id);
     const rate = rateOf(app);
     function effect({ trips }) {
-      for (const id of ids) if (trips.has(id)) trips.set(id, { ...trips.get(id), rate, step });
+      for (const [id, trip] of trips) {
+        if (ids.includes(id) && trip.rate !== rate) trips.set(id, { ...trip, rate, step });
+      }
     }
     return { done: app.recalculateTrips(ids, bookOf(app)), effect };
   },
 
   saveTable({ app, step, serial, pick }) {
     const effectiveDate = oneOf(TABLE_DATES, pick);
-    const replacing = app.state().settings.companyRates[pick % 4]?.effectiveDate;
+    const replacing = app.state().settings.companyRates[pick % 4];
     function effect({ tables }) {
-      tables.delete(replacing);
+      tables.delete(replacing?.effectiveDate);
       tables.set(effectiveDate, { rate: 1_000 * serial, step });
     }
     return {

@@ -49,6 +49,14 @@ test('the later updatedAt wins, for trips and for tables, and nothing is deleted
   expect(storedSettings(app.disk).companyRates).toMatchObject([ours, theirs]);
 });
 
+test('a recalculation that changes nothing does not outrank an edit made elsewhere', async () => {
+  const app = await startApp({ trips: [aTrip()] });
+  app.clock.time = Date.parse('2026-12-01');
+  await app.recalculateTrips([aTrip().id], BOOK);
+  await app.restore({ trips: [later(aTrip(), { label: 'edited' })], companyRates: [] });
+  expect(storedTrips(app.disk)).toMatchObject([{ label: 'edited' }]);
+});
+
 test('company rates are sent in the same format without trips', async () => {
   const file = await (await startApp(STORED)).makeRatesFile(WORDS.es);
   expect(file.name).toBe('legua-tarifas-2026-03-05.json');

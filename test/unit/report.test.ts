@@ -19,6 +19,7 @@ test.each([
   [{ search: 'capital' }, [2]],
   [{ search: '.*' }, []],
   [{ provinceCode: 'AR-M' }, [0]],
+  [{ provinceCode: 'AR-X', through: 'AR-Q' }, [0]],
   [{ month: '2026-04' }, [2]],
   [{ label: 'camion 1' }, [0, 1]],
   [{ label: null }, [3]],

@@ -119,7 +119,7 @@ describe('undo', () => {
     const app = await withThree();
     await app.deleteTrips([A.id]);
     app.clock.time += 5_001;
-    expect(await app.undoDelete()).toBe(false);
+    expect(await app.undoDelete()).toBe(0);
     await app.deleteTrips([B.id]);
     await app.undoDelete();
     expect(labels(app)).toBe('BC');

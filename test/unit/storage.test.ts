@@ -50,9 +50,21 @@ test('two tabs that write at once keep each other’s changes', async () => {
     theme: 'dark',
     companyRates: [APRIL_TABLE, MAY_TABLE],
   });
-  await expect(one.saveCompanyTable(MAY_TABLE, APRIL_TABLE.effectiveDate)).rejects.toThrow(
-    'dateTaken',
+  await expect(one.saveCompanyTable(MAY_TABLE, APRIL_TABLE)).rejects.toThrow('dateTaken');
+});
+
+test('two tabs that edit one table keep each other’s amounts', async () => {
+  const one = await startApp(STORED);
+  const two = await startApp({ disk: one.disk });
+  await two.saveCompanyTable(
+    { ...APRIL_TABLE, rates: { ...APRIL_TABLE.rates, 'AR-M': 60_000 } },
+    APRIL_TABLE,
   );
+  await one.saveCompanyTable({ ...APRIL_TABLE, rates: { 'AR-X': 45_000 } }, APRIL_TABLE);
+  expect(storedSettings(one.disk).companyRates[0].rates).toEqual({
+    'AR-X': 45_000,
+    'AR-M': 60_000,
+  });
 });
 
 describe.each([TRIPS_KEY, SETTINGS_KEY])('when %s cannot be read', (key) => {

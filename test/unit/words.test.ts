@@ -104,7 +104,7 @@ Billable days: 3 (2 full days + 14 h as a full day)
 • Thu 12/03: $ 40.000 (14 h count as a full day)
 
 Daily rate: $ 40.000
-Day rule: Standard
+Partial-day rule: Standard
 Source of the rates: Legua’s suggested table T1 · effective 01/02/2026 · derived from regulations published on InfoLEG
 
 ${en.disclaimer.footnote}`);

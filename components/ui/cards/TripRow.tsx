@@ -63,6 +63,7 @@ export const TripRow = memo(function TripRow({
                 tone="onFill"
                 label={`${t('common.delete')}: ${trip.label || routeName(trip)}`}
                 onPress={() => !isMoving && remove()}
+                ignoresSecondTap
                 testID="trip-delete"
               />
             </View>

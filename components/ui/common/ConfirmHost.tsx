@@ -1,10 +1,10 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { ActionButton } from '@/components/design/ActionButton';
 import { AppText } from '@/components/design/AppText';
 import { ListPanel } from '@/components/design/Panel';
 import { Sheet } from '@/components/design/Sheet';
 import { Split } from '@/components/design/Split';
-import { ConfirmContext, type Confirm, type Question } from '@/contexts/ConfirmContext';
+import { ConfirmContext, type Dialogs, type Question } from '@/contexts/ConfirmContext';
 import { useWords } from '@/hooks/use-words';
 import { EntryRow } from './EntryRow';
 
@@ -16,18 +16,24 @@ interface Asked extends Question {
 /** Legua's own confirmation dialog: `Alert.alert` does nothing in a browser. */
 export function ConfirmHost({ children }: { children: ReactNode }): ReactNode {
   const [asked, setAsked] = useState<Asked>();
-  const confirm = useCallback<Confirm>(
-    (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
-    [],
+
+  const answer = useCallback((agreed: boolean) => {
+    setAsked((current) => {
+      current?.resolve?.(agreed);
+      return current?.resolve ? { ...current, resolve: undefined } : current;
+    });
+  }, []);
+
+  const dialogs = useMemo<Dialogs>(
+    () => ({
+      confirm: (question) => new Promise((resolve) => setAsked({ ...question, resolve })),
+      withdraw: () => answer(false),
+    }),
+    [answer],
   );
 
-  function answer(agreed: boolean): void {
-    asked?.resolve?.(agreed);
-    setAsked(asked && { ...asked, resolve: undefined });
-  }
-
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={dialogs}>
       {children}
       {asked && <Dialog asked={asked} onAnswer={answer} />}
     </ConfirmContext>

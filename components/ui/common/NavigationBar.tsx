@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/design/AppText';
 import type { IconName } from '@/components/design/icons';
@@ -53,12 +53,6 @@ function Tab({ name, isCurrent }: { name: TabName; isCurrent: boolean }): ReactN
   const tone = isCurrent ? 'accent' : 'secondary';
   const highlight = isCurrent && { backgroundColor: accentTint };
 
-  function onPress({ nativeEvent }: GestureResponderEvent): void {
-    // The second half of a double click on Save lands here, once Result has closed.
-    const isSecondClick = 'detail' in nativeEvent && nativeEvent.detail === 2;
-    if (!isSecondClick) goToTab(name);
-  }
-
   return (
     <Touchable
       // VoiceOver has no word for `tab`.
@@ -66,7 +60,8 @@ function Tab({ name, isCurrent }: { name: TabName; isCurrent: boolean }): ReactN
       aria-selected={isCurrent}
       testID={`tab-${name.toLowerCase()}`}
       style={isDesk ? [styles.sideTab, highlight] : styles.bottomTab}
-      onPress={onPress}
+      ignoresSecondTap
+      onPress={() => goToTab(name)}
     >
       <View style={!isDesk && [styles.pill, highlight]}>
         <LineIcon name={TAB_ICONS[name]} tone={tone} />

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/design/Touchable';
 import { useActions, useAppState } from '@/hooks/use-app-state';
 import { useFeedback } from '@/hooks/use-feedback';
 import { useWords } from '@/hooks/use-words';
+import { dateOf } from '@/lib/allowance/wall-time';
 import { staleTablesOf } from '@/lib/trips/rate-age';
 import type { Quote } from '@/lib/trips/trip';
 
@@ -30,7 +31,7 @@ export function StaleRatesLine({ quote }: { quote: Quote }): ReactNode {
       <LineIcon name="clock" tone="secondary" size={16} />
       <Touchable
         style={styles.link}
-        onPress={() => navigation.navigate('CompanyRates')}
+        onPress={() => navigation.navigate('CompanyRates', { covering: dateOf(quote.departureAt) })}
         testID="stale-rates"
       >
         <AppText variant="caption" tone="secondary">

@@ -10,12 +10,15 @@ export interface FormTextBoxProps extends TextBoxProps {
   onTidy?(): void;
 }
 
+const ONE_CLICK = 250;
+
 export function FormTextBox({ field, onTidy, ...box }: FormTextBoxProps): ReactNode {
   const submit = use(SubmitContext);
 
   function finish(): void {
     onTidy?.();
-    field.onBlur?.();
+    // An error shown at once would move what the user is clicking out from under the pointer.
+    if (field.onBlur) setTimeout(field.onBlur, ONE_CLICK);
   }
 
   // In a browser Enter submits the form. On a phone it only puts the keyboard away.

@@ -30,8 +30,8 @@ export function Ranking({ trips, grouping, onChoose }: Props): ReactNode {
     <Section title={words.t(`report.by.${grouping}`)} testID={`report-${grouping}`}>
       <ListPanel>
         {rows.slice(0, limit).map((row) => {
-          const { provinceCode } = row.filter;
-          const region = provinceCode && PROVINCES[provinceCode].region;
+          const { through } = row.filter;
+          const region = through && PROVINCES[through].region;
           return (
             <EntryRow
               key={row.key}

@@ -8,18 +8,25 @@ import { MenuRow } from '@/components/ui/common/MenuRow';
 import { useBackup } from '@/hooks/use-backup';
 import { useToday } from '@/hooks/use-today';
 import { useWords } from '@/hooks/use-words';
+import type { IsoDate } from '@/lib/allowance/wall-time';
 import { dotted, formatDate, formatSpread } from '@/lib/i18n/format';
 import { PROVINCE_CODES } from '@/lib/rates/provinces';
 import { companyTableOn, type CompanyTable } from '@/lib/rates/rate-book';
 
-export function CompanyTables({ tables }: { tables: readonly CompanyTable[] }): ReactNode {
+interface Props {
+  tables: readonly CompanyTable[];
+  /** A date that a new table should already apply on. */
+  covering: IsoDate | undefined;
+}
+
+export function CompanyTables({ tables, covering }: Props): ReactNode {
   const navigation = useNavigation();
   const inForce = companyTableOn(tables, useToday());
   const { sendRates } = useBackup();
   const { t } = useWords();
   const add = {
     label: t('rates.add'),
-    onPress: () => navigation.navigate('RateTable'),
+    onPress: () => navigation.navigate('RateTable', { covering }),
     testID: 'table-add',
   };
 

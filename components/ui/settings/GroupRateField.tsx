@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { NumberField } from '@/components/ui/forms/NumberField';
 import { useProblemText } from '@/hooks/use-form-field';
@@ -22,9 +22,15 @@ export function GroupRateField({ id, label, codes }: RateGroup): ReactNode {
   const error = useProblemText(problem, isSubmitted);
   const { t } = useWords();
 
+  // Emptying the field gives back the several amounts that typing in it replaced.
+  const replaced = useRef<RateTableForm['rates']>({});
   function onChange(typed: string): void {
-    const group = Object.fromEntries(codes.map((code) => [code, typed]));
-    setValue('rates', { ...getValues('rates'), ...group }, { shouldDirty: true });
+    const rates = getValues('rates');
+    if (text === undefined) replaced.current = { ...rates };
+    const group = Object.fromEntries(
+      codes.map((code) => [code, typed || (replaced.current[code] ?? '')]),
+    );
+    setValue('rates', { ...rates, ...group }, { shouldDirty: true });
   }
 
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/design/icons';
 import { Row, Stack } from '@/components/design/Stack';
@@ -8,15 +7,10 @@ import { ChoiceTiles } from '@/components/ui/forms/ChoiceTiles';
 import { Field } from '@/components/ui/forms/Field';
 import { DateField } from '@/components/ui/forms/moment/DateField';
 import { useAppearance } from '@/hooks/use-appearance';
+import { useFillMode } from '@/hooks/use-fill-mode';
 import { useWords } from '@/hooks/use-words';
 import type { Words } from '@/lib/i18n/words';
-import {
-  FILL_MODES,
-  readRaise,
-  writeRates,
-  type FillMode,
-  type RateTableForm,
-} from '@/lib/input/rate-table-form';
+import { FILL_MODES, type FillMode } from '@/lib/input/rate-table-form';
 import { PROVINCE_CODES, provincesOf, REGIONS, shortNameOf } from '@/lib/rates/provinces';
 import { GroupRateField, type RateGroup } from './GroupRateField';
 import { RaiseField } from './RaiseField';
@@ -36,26 +30,11 @@ const GROUPS: Record<Exclude<FillMode, 'raise'>, (words: Words) => RateGroup[]> 
 };
 
 /** A table's start date and its 24 amounts, in whichever of the four ways is quickest. */
-export function RateFields(): ReactNode {
-  const { control, getValues, setValue } = useFormContext<RateTableForm>();
-  const mode = useWatch({ control, name: 'mode' });
+export function RateFields({ underDate }: { underDate: ReactNode }): ReactNode {
+  const [mode, changeMode] = useFillMode();
   const { hasLargeText } = useAppearance();
   const words = useWords();
   const { t } = words;
-
-  /** A raise is carried into the amounts, so that they can be fine-tuned. */
-  function changeMode(next: FillMode): void {
-    const raised = mode === 'raise' && next !== mode && readRaise(getValues()).value;
-    if (raised) {
-      setValue(
-        'rates',
-        writeRates((code) => raised[code]),
-        { shouldDirty: true },
-      );
-      setValue('percent', '');
-    }
-    setValue('mode', next);
-  }
 
   const modes = FILL_MODES.map((value) => ({
     value,
@@ -68,6 +47,7 @@ export function RateFields(): ReactNode {
     <Columns>
       <Stack gap="lg">
         <DateField name="startDate" label={t('rateTable.startDate')} testID="table-date" />
+        {underDate}
         <Field label={t('rateTable.fill')}>
           <ChoiceTiles
             label={t('rateTable.fill')}

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ActionButton } from '@/components/design/ActionButton';
 import { RoundButton } from '@/components/design/RoundButton';
+import { Notice } from '@/components/ui/common/Notice';
 import { Page } from '@/components/ui/common/Page';
 import { Form } from '@/components/ui/forms/Form';
 import { useActions, useServices } from '@/hooks/use-app-state';
@@ -10,7 +11,9 @@ import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { useFeedback } from '@/hooks/use-feedback';
 import { useRateTableForm } from '@/hooks/use-rate-table-form';
 import { useWords } from '@/hooks/use-words';
+import type { IsoDate } from '@/lib/allowance/wall-time';
 import { formatDate } from '@/lib/i18n/format';
+import { readDate } from '@/lib/input/typed-moment';
 import type { CompanyTable, RateBook } from '@/lib/rates/rate-book';
 import { RateFields } from './RateFields';
 
@@ -18,11 +21,15 @@ interface Props {
   book: RateBook;
   /** The table as it was when opened. Without one, a new table is made. */
   table: CompanyTable | undefined;
+  /** The start date that the form begins with. */
+  opensOn: IsoDate;
 }
 
-export function RateTableEditor({ book, table }: Props): ReactNode {
-  const form = useRateTableForm(book, table);
+export function RateTableEditor({ book, table, opensOn }: Props): ReactNode {
+  const form = useRateTableForm(book, opensOn, table);
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const startDate = readDate(useWatch({ control: form.control, name: 'startDate' })).value;
+  const isMoved = table && startDate && startDate !== table.effectiveDate;
   const leave = useDiscardGuard(isDirty);
   const { saveCompanyTable, deleteCompanyTable } = useActions();
   const { tell, fail, attempt } = useFeedback();
@@ -30,8 +37,8 @@ export function RateTableEditor({ book, table }: Props): ReactNode {
   const confirm = useConfirm();
   const { t } = useWords();
 
-  async function save(entered: CompanyTable): Promise<void> {
-    if (!(await attempt('table', () => saveCompanyTable(entered, table?.effectiveDate)))) return;
+  async function save(entered: CompanyTable, opened?: CompanyTable): Promise<void> {
+    if (!(await attempt('table', () => saveCompanyTable(entered, opened)))) return;
     feel('success');
     tell(t('rateTable.saved'));
     leave();
@@ -50,7 +57,12 @@ export function RateTableEditor({ book, table }: Props): ReactNode {
   }
 
   // With 24 fields, the one in error may be out of sight.
-  const submit = (): Promise<void> => form.handleSubmit(save, () => fail('fields'))();
+  const submitOver = (opened?: CompanyTable): Promise<void> =>
+    form.handleSubmit(
+      (entered) => save(entered, opened),
+      () => fail('fields'),
+    )();
+  const submit = (): Promise<void> => submitOver(table);
 
   return (
     <Form form={form} onSubmit={submit}>
@@ -76,7 +88,17 @@ export function RateTableEditor({ book, table }: Props): ReactNode {
           />
         }
       >
-        <RateFields />
+        <RateFields
+          underDate={
+            isMoved && (
+              <Notice
+                tone="warning"
+                text={t('rateTable.moved', { date: formatDate(table.effectiveDate) })}
+                actions={[{ label: t('rateTable.saveAsNew'), onPress: () => submitOver() }]}
+              />
+            )
+          }
+        />
       </Page>
     </Form>
   );

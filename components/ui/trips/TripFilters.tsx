@@ -12,12 +12,12 @@ import { scopeName } from '@/lib/i18n/report-words';
 import { FilterChip } from './FilterChip';
 
 export function TripFilters(): ReactNode {
-  const { search = '', label, withExtras } = useAppState((state) => state.filter);
+  const { search = '', label, through, withExtras } = useAppState((state) => state.filter);
   const { refineFilter } = useActions();
   const words = useWords();
   const { t } = words;
-  // These two are set only by a tap on a row of the report.
-  const fromReport = scopeName({ label, withExtras }, words);
+  // These are set only by a tap on a row of the report.
+  const fromReport = scopeName({ label, through, withExtras }, words);
 
   const clearSearch = (
     <RoundButton
@@ -51,7 +51,9 @@ export function TripFilters(): ReactNode {
           icon="close"
           label={fromReport}
           aria-label={`${t('trips.removeFilter')}: ${fromReport}`}
-          onPress={() => refineFilter({ label: undefined, withExtras: undefined })}
+          onPress={() =>
+            refineFilter({ label: undefined, through: undefined, withExtras: undefined })
+          }
         />
       )}
     </Row>

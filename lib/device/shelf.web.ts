@@ -1,9 +1,9 @@
-import type { DraftShelf } from '@/lib/services';
+import type { Shelf } from '@/lib/services';
 
-const KEY = 'legua.draft';
+const KEY = 'legua.session';
 
 /** Each tab has its own. Where the browser blocks storage, the form works but does not outlast a reload. */
-export const draftShelf: DraftShelf = {
+export const shelf: Shelf = {
   take() {
     try {
       return JSON.parse(sessionStorage.getItem(KEY) ?? 'null');
@@ -12,11 +12,11 @@ export const draftShelf: DraftShelf = {
     }
   },
 
-  put(draft) {
+  put(view) {
     try {
-      sessionStorage.setItem(KEY, JSON.stringify(draft));
+      sessionStorage.setItem(KEY, JSON.stringify(view));
     } catch {
-      // The draft is still in memory.
+      // It is still in memory.
     }
   },
 };
