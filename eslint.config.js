@@ -37,7 +37,7 @@ const HEAVY_IMPORTS = [
     message: 'Import lucide-react-native/icons/NAME.',
     allowTypeImports: true,
   },
-  { name: 'date-fns', message: 'Import date-fns/FUNCTION.' },
+  { name: 'date-fns', message: 'Import date-fns/FUNCTION.', allowTypeImports: true },
   { name: 'date-fns/locale', message: 'Import date-fns/locale/NAME.', allowTypeImports: true },
   ...['zod', 'zod/mini', 'zod/v4'].map((name) => ({
     name,

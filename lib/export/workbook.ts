@@ -1,14 +1,11 @@
-// Of the library's builds, only this one runs on Hermes.
-import writeXlsxFile, {
-  type Cell,
-  type CellObject,
-} from 'write-excel-file/universal-single-thread';
+import type { Cell, CellObject } from 'write-excel-file/universal';
 import { PALETTES } from '@/constants/palette';
 import { toUtcDate } from '@/lib/allowance/wall-time';
 import type { Words } from '@/lib/i18n/words';
 import type { Trip } from '@/lib/trips/trip';
 import { sumOf } from '@/lib/utils/lists';
 import { COLUMNS, type Column } from './columns';
+import { writeXlsxFile } from './xlsx-writer';
 
 const FORMATS = {
   moment: 'dd/mm/yyyy hh:mm',

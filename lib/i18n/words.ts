@@ -29,9 +29,15 @@ export const WORDS: Record<Language, Words> = { es: wordsIn('es'), en: wordsIn('
 function wordsIn(language: Language): Words {
   const quantity: Words['quantity'] = language === 'es' ? formatNumber : String;
 
+  // An export asks for the same few texts thousands of times.
+  const known = new Map<string, string>();
+
   const t: Words['t'] = (key, values) => {
+    const request = values ? key + JSON.stringify(values) : key;
     const n = values?.count === undefined ? undefined : quantity(values.count);
-    return i18n.t(key, { ...values, n, locale: language });
+    const text: string = known.get(request) ?? i18n.t(key, { ...values, n, locale: language });
+    known.set(request, text);
+    return text;
   };
 
   const withLimits: Words['withLimits'] = (key) => {

@@ -7,18 +7,31 @@ const SUGGESTIONS = 4;
 
 type Labelled = Pick<Plan, 'label'>;
 
-// A company has few labels and many trips, so each label is folded once.
-const foldedLabels = new Map<string | null, string>();
+interface Spelling {
+  folded: string;
+  key: string;
+}
 
-export function foldedLabelOf({ label }: Labelled): string {
-  const folded = foldedLabels.get(label) ?? fold(label ?? '');
-  foldedLabels.set(label, folded);
-  return folded;
+// A company has few labels and many trips, so each label is folded once.
+const spellings = new Map<string | null, Spelling>();
+
+function spellingOf({ label }: Labelled): Spelling {
+  let spelling = spellings.get(label);
+  if (!spelling) {
+    const folded = fold(label ?? '');
+    spelling = { folded, key: folded.replace(/ /g, '') };
+    spellings.set(label, spelling);
+  }
+  return spelling;
+}
+
+export function foldedLabelOf(trip: Labelled): string {
+  return spellingOf(trip).folded;
 }
 
 /** Labels that differ only in case, accents or spaces have one key. No label is the empty key. */
 export function labelKeyOf(trip: Labelled): string {
-  return foldedLabelOf(trip).replace(/ /g, '');
+  return spellingOf(trip).key;
 }
 
 const latestOfEachLabel = memoise((trips: readonly Trip[]): Trip[] =>

@@ -1,4 +1,6 @@
 import { appendFileSync, cpSync, readdirSync, readFileSync } from 'node:fs';
+import { readSheet } from 'read-excel-file/node';
+import { manyTrips } from '@/dev/many-trips';
 import { sampleTrips } from '@/dev/sample-data';
 import { serve } from '@/scripts/support/static-server';
 import { writeServiceWorker } from '@/scripts/support/web-site';
@@ -7,25 +9,25 @@ import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
-async function visit(page, folder) {
+async function visit(page, folder, trips = sampleTrips()) {
   const site = await serve(folder);
   const app = new Driver(page, site.url);
-  await app.open({ trips: sampleTrips() });
+  await app.open({ trips });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   return { app, site };
 }
 
 test('after one visit, screens and exports work with the server gone', async ({ page }) => {
-  const { app, site } = await visit(page, 'dist');
+  // Enough trips for the workbook to be compressed in a worker.
+  const { app, site } = await visit(page, 'dist', manyTrips(3_000, 2));
   site.close();
 
   await page.goto(`${app.url}/trips/report`);
   await expect(app.id('report-total')).toBeVisible();
-  for (const format of ['xlsx', 'csv']) {
-    expect(
-      (await app.download('report-export', `export-${format}`)).content.length,
-    ).toBeGreaterThan(500);
-  }
+  const csv = await app.download('report-export', 'export-csv');
+  expect(csv.content.toString().split('\n')).toHaveLength(3_001);
+  const rows = await readSheet((await app.download('report-export', 'export-xlsx')).content);
+  await expect(app.id('report-total')).toContainText(rows[3_001].at(-2).toLocaleString('es-AR'));
   await page.goto(app.url);
   await app.id('departure-date').press('ArrowDown');
   await expect(page.getByRole('grid')).toBeVisible();

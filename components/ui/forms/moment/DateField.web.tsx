@@ -7,12 +7,13 @@ import type { DateFieldProps } from './picker-props';
 
 export function DateField({ name, ...box }: DateFieldProps): ReactNode {
   const field = useFormField(name);
+  const tidied = tidyDate(field.value);
   return (
     <Field label={box.label} error={field.error}>
       <DateBox
         {...box}
         field={field}
-        onTidy={() => field.onChange(tidyDate(field.value))}
+        onTidy={() => tidied !== field.value && field.onChange(tidied)}
         onPick={field.onChange}
       />
     </Field>
