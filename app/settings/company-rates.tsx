@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Columns } from '@/components/ui/common/Columns';
 import { Page } from '@/components/ui/common/Page';
 import { RatesUnavailable } from '@/components/ui/common/RatesUnavailable';
+import { StorageNotices } from '@/components/ui/common/StorageNotices';
 import { BundledRates } from '@/components/ui/settings/BundledRates';
 import { CompanyTables } from '@/components/ui/settings/CompanyTables';
 import { useAppState } from '@/hooks/use-app-state';
@@ -15,6 +16,7 @@ export function CompanyRatesScreen({ route }: PageProps<'CompanyRates'>): ReactN
 
   return (
     <Page isWide title={t('rates.title')}>
+      <StorageNotices />
       <Columns>
         <CompanyTables tables={tables} covering={route.params?.covering} />
         {bundled ? <BundledRates table={bundled} /> : <RatesUnavailable />}

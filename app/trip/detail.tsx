@@ -5,6 +5,7 @@ import { BlankSlate } from '@/components/ui/common/BlankSlate';
 import { Loading } from '@/components/ui/common/Loading';
 import { MenuRow } from '@/components/ui/common/MenuRow';
 import { Page } from '@/components/ui/common/Page';
+import { StorageNotices } from '@/components/ui/common/StorageNotices';
 import { EstimatePage } from '@/components/ui/estimate/EstimatePage';
 import { RecalculateBanner } from '@/components/ui/estimate/RecalculateBanner';
 import { useActions, useAppState } from '@/hooks/use-app-state';
@@ -86,15 +87,15 @@ function TripDetail({ trip, onDelete }: { trip: Trip; onDelete(): void }): React
 }
 
 function MissingTrip(): ReactNode {
-  const isLoading = useAppState((state) => state.tripsCondition === 'loading');
+  const condition = useAppState((state) => state.tripsCondition);
   const goToTab = useGoToTab();
   const { t } = useWords();
 
   return (
     <Page title={t('detail.title')}>
-      {isLoading ? (
-        <Loading />
-      ) : (
+      <StorageNotices />
+      {condition === 'loading' && <Loading />}
+      {(condition === 'sound' || condition === 'damaged') && (
         <BlankSlate
           icon="route"
           title={t('detail.goneTitle')}

@@ -26,7 +26,7 @@ export const PRINT_STYLES = `
   .entries td { border-bottom: 0.5pt solid ${divider}; }
   .amount { padding-right: 0; text-align: right; white-space: nowrap; }
   .strong { font-weight: bold; }
-  .facts th { width: 30%; padding: 1.5pt 0; color: ${secondary}; font-weight: normal; }
+  .facts th { width: 28%; padding: 1.5pt 0; color: ${secondary}; font-weight: normal; }
   .facts td { padding: 1.5pt 0; }
 
   .signatures { display: flex; margin: 44pt 0 12pt; }

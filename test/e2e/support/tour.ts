@@ -139,6 +139,9 @@ export const TOUR: Record<string, Leg> = {
     await look('table-by-province');
     await app.page.getByRole('button', { name: /^(Volver|Back)$/ }).click();
     await look('discard-question');
+    await app.press('dialog-confirm', 'table-row');
+    await app.id('table-date').fill('01/12/2026');
+    await look('table-moved');
   },
 
   async 'storage trouble'(app, look, settings) {
