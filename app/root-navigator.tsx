@@ -11,21 +11,13 @@ import { StyleSheet, View } from 'react-native';
 import { NavigationBar } from '@/components/ui/common/NavigationBar';
 import { ConfirmContext } from '@/contexts/ConfirmContext';
 import { useAppearance, usePalette } from '@/hooks/use-appearance';
+import { LaterScreen } from './later';
 import { linking } from './linking';
-import type { RootRoutes } from './routes';
-import { AboutScreen } from './settings/about';
-import { CompanyRatesScreen } from './settings/company-rates';
-import { DayRuleScreen } from './settings/day-rule';
-import { LanguageScreen } from './settings/language';
-import { RateTableScreen } from './settings/rate-table';
-import { ThemeScreen } from './settings/theme';
+import { PAGE_PATHS, type PageRoutes, type RootRoutes } from './routes';
 import { TabNavigator } from './tabs/tab-navigator';
-import { CompareScreen } from './trip/compare';
-import { TripDetailScreen } from './trip/detail';
-import { ReportScreen } from './trip/report';
-import { ResultScreen } from './trip/result';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+const PAGES = Object.keys(PAGE_PATHS) as (keyof PageRoutes)[];
 
 export function RootNavigator(): ReactNode {
   const { scheme, isDesk, reducesMotion } = useAppearance();
@@ -38,7 +30,6 @@ export function RootNavigator(): ReactNode {
     colors: { ...DefaultTheme.colors, background: page, card: page },
   };
 
-  // With inline requires, `getComponent` leaves a page's code unread until the page is opened.
   return (
     <NavigationContainer
       theme={theme}
@@ -56,16 +47,9 @@ export function RootNavigator(): ReactNode {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Result" getComponent={() => ResultScreen} />
-        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
-        <Stack.Screen name="TripDetail" getComponent={() => TripDetailScreen} />
-        <Stack.Screen name="Report" getComponent={() => ReportScreen} />
-        <Stack.Screen name="Theme" getComponent={() => ThemeScreen} />
-        <Stack.Screen name="Language" getComponent={() => LanguageScreen} />
-        <Stack.Screen name="DayRule" getComponent={() => DayRuleScreen} />
-        <Stack.Screen name="CompanyRates" getComponent={() => CompanyRatesScreen} />
-        <Stack.Screen name="RateTable" getComponent={() => RateTableScreen} />
-        <Stack.Screen name="About" getComponent={() => AboutScreen} />
+        {PAGES.map((name) => (
+          <Stack.Screen key={name} name={name} component={LaterScreen} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

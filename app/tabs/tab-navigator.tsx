@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { NavigationBar } from '@/components/ui/common/NavigationBar';
 import { useAppearance } from '@/hooks/use-appearance';
+import { LaterScreen } from '../later';
 import type { TabRoutes } from '../routes';
 import { CalculatorScreen } from './calculator';
-import { SettingsScreen } from './settings';
-import { TripsScreen } from './trips';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -20,8 +19,8 @@ export function TabNavigator(): ReactNode {
       tabBar={({ state }) => !isDesk && <NavigationBar current={state.routeNames[state.index]} />}
     >
       <Tabs.Screen name="Calculator" component={CalculatorScreen} />
-      <Tabs.Screen name="Trips" component={TripsScreen} options={{ lazy: false }} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Tabs.Screen name="Trips" component={LaterScreen} options={{ lazy: false }} />
+      <Tabs.Screen name="Settings" component={LaterScreen} />
     </Tabs.Navigator>
   );
 }

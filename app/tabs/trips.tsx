@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, type ReactNode } from 'react';
 import { RoundButton } from '@/components/design/RoundButton';
 import { Gutter } from '@/components/ui/common/Gutter';
@@ -13,13 +13,7 @@ import { useAppearance } from '@/hooks/use-appearance';
 import { useShownTrips } from '@/hooks/use-shown-trips';
 import { useWords } from '@/hooks/use-words';
 
-/** Is drawn in the background once the trips have loaded, so that it is ready before it is asked for. */
 export function TripsScreen(): ReactNode {
-  const isLoaded = useDeferredValue(useAppState((state) => state.tripsCondition !== 'loading'));
-  return useIsFocused() || isLoaded ? <SavedTrips /> : null;
-}
-
-function SavedTrips(): ReactNode {
   const trips = useShownTrips();
   // Typing shows in the box and in the total at once; the cards follow without holding it up.
   const listed = useDeferredValue(trips);
