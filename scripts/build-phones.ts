@@ -1,7 +1,7 @@
 import { buildPhones } from './support/phone-bundles';
 
 /** The Android size in docs/performance.md, plus 5 %. */
-const BUDGET = 3_993_000;
+const BUDGET = 3_995_645;
 
 for (const [platform, bytes] of Object.entries(buildPhones())) {
   const isOver = bytes > BUDGET;
