@@ -31,8 +31,10 @@ export function useBackup(): BackupCommands {
   async function pickAndRestore(): Promise<void> {
     const file = await files.pick();
     if (!file) return;
-    const backup = await withProgress(t('backup.reading'), () => readBackup(file));
-    const preview = await withProgress(t('backup.reading'), () => previewRestore(backup));
+    const { backup, preview } = await withProgress(t('backup.reading'), async () => {
+      const read = await readBackup(file);
+      return { backup: read, preview: await previewRestore(read) };
+    });
 
     const changes = changesIn(preview, words);
     if (changes.length === 0) return tell(t('backup.nothingNew'));

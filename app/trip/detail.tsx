@@ -39,15 +39,18 @@ function TripDetail({ trip, onDelete }: { trip: Trip; onDelete(): void }): React
   const { startEdit, startRepeat } = useActions();
   const goToTab = useGoToTab();
   const { t } = useWords();
+  const hasUnsavedWork = draft.setAside && draft.isTouched;
 
   async function openInCalculator(start: (trip: Trip) => void): Promise<void> {
-    const hasUnsavedWork = draft.setAside && draft.isTouched;
-    const isResumed = hasUnsavedWork && start === startEdit && draft.editing?.id === trip.id;
-    if (!isResumed) {
-      if (hasUnsavedWork && !(await askToDiscard('calculator'))) return;
-      start(trip);
-    }
+    if (hasUnsavedWork && !(await askToDiscard('calculator'))) return;
+    start(trip);
     goToTab('Calculator');
+  }
+
+  /** An edit of this trip that is under way is resumed. */
+  function edit(): void {
+    if (hasUnsavedWork && draft.editing?.id === trip.id) goToTab('Calculator');
+    else void openInCalculator(startEdit);
   }
 
   return (
@@ -72,12 +75,7 @@ function TripDetail({ trip, onDelete }: { trip: Trip; onDelete(): void }): React
             onPress={() => openInCalculator(startRepeat)}
             testID="repeat"
           />
-          <ActionButton
-            icon="edit"
-            label={t('common.edit')}
-            onPress={() => openInCalculator(startEdit)}
-            testID="edit"
-          />
+          <ActionButton icon="edit" label={t('common.edit')} onPress={edit} testID="edit" />
         </Split>
       }
     >
